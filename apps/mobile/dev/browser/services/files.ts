@@ -1,0 +1,35 @@
+import axios from 'axios';
+
+import type { Files, PdfRenderer, TemporaryFile } from '../../../src/services';
+
+function createFile(content: BlobPart, fileName: string, mimeType: string): TemporaryFile {
+  return { uri: URL.createObjectURL(new Blob([content], { type: mimeType })), fileName, mimeType };
+}
+
+export const browserFiles: Files = {
+  async writeFile({ fileName, mimeType, base64 }) {
+    const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+    return createFile(bytes, fileName, mimeType);
+  },
+
+  async downloadFile({ fileName, mimeType, url, headers, onProgress }) {
+    const response = await axios.get<Blob>(url, {
+      headers,
+      responseType: 'blob',
+      validateStatus: (status) => status === 200,
+      onDownloadProgress: ({ loaded }) => onProgress(loaded),
+    });
+    return createFile(response.data, fileName, mimeType);
+  },
+
+  async deleteFile({ uri }) {
+    URL.revokeObjectURL(uri);
+  },
+};
+
+/** A page cannot write a PDF, so the result is the HTML, which the browser can print. */
+export const browserPdfRenderer: PdfRenderer = {
+  async renderPdf({ fileName, html }) {
+    return createFile(html, fileName.replace(/\.pdf$/, '.html'), 'text/html');
+  },
+};
