@@ -1,0 +1,43 @@
+import { removeSuggestions } from '../offline/suggestionUpdates';
+import { openOwnerSocket } from '../realtime/ownerSocket';
+import { getServices, type Unsubscribe } from '../services';
+import { createTimeZoneReporter } from './account';
+import { commitMutation, useCacheStore } from './cache';
+import { cancelRefresh, refreshOwnerData, scheduleRefresh } from './refresh';
+import { subscribeToRefreshTriggers } from './refreshTriggers';
+import { startWriteQueue, useWriteQueueStore } from './writeQueue';
+
+/** Keeps the owner stores and the server in step for the duration of a session. */
+export function startOwnerSync(sessionToken: string): Unsubscribe {
+  const reportTimeZone = createTimeZoneReporter();
+  const socket = openOwnerSocket({
+    sessionToken,
+    getBoxIds: () => useCacheStore.getState().boxes.map((box) => box.id),
+    onChange: scheduleRefresh,
+    // A refresh covers only the top of the list, and a deleted row can be anywhere in it.
+    onDelete: (ids) => commitMutation((data) => removeSuggestions(data, ids)),
+  });
+
+  const cleanupCallbacks = [
+    socket.close,
+    cancelRefresh,
+    startWriteQueue(),
+    useCacheStore.subscribe(socket.joinNewBoxes),
+    // Writes have effects that only the server computes, such as usage and capped counts.
+    useWriteQueueStore.subscribe(({ writes }) => {
+      if (writes.length === 0) {
+        scheduleRefresh();
+      }
+    }),
+    getServices().billing.onChange(scheduleRefresh),
+    subscribeToRefreshTriggers(() => {
+      socket.reconnect();
+      reportTimeZone();
+      scheduleRefresh();
+    }),
+  ];
+
+  reportTimeZone();
+  void refreshOwnerData();
+  return () => cleanupCallbacks.forEach((cleanUp) => cleanUp());
+}
