@@ -1,0 +1,3 @@
+<resources>
+    <color name="tint">@color/brand_accent</color>
+</resources>
