@@ -165,7 +165,7 @@ export interface Services {
 
 let registeredServices: Services | null = null;
 
-/** Called by `App` before its first render, so that stores can reach the services outside React. */
+/** Called at startup, before any screen renders, so that stores reach the services outside React. */
 export function registerServices(services: Services): void {
   registeredServices = services;
 }

@@ -1,0 +1,6 @@
+export type BoxRouteParams = {
+  BoxTemplates: undefined;
+  BoxDetail: { boxId: string };
+};
+
+export const boxRoutes = <></>;

@@ -1,0 +1,5 @@
+export type InboxRouteParams = {
+  SuggestionThread: { suggestionId: string };
+};
+
+export const inboxRoutes = <></>;
