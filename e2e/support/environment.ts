@@ -1,0 +1,11 @@
+export const API_PORT = process.env.E2E_API_PORT ?? '8010';
+export const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '5183';
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+
+/** Returns `DATABASE_URL` with `suffix` appended to its database name. */
+export function getDatabaseUrl(suffix: string) {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///unsaid_dev');
+  url.pathname += suffix;
+  return url.href;
+}
