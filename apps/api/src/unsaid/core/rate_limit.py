@@ -1,0 +1,77 @@
+"""Sliding-window rate limits and the lockout after wrong passwords."""
+
+import math
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+from unsaid.core.config import RateLimit
+from unsaid.core.encryption import KeyPurpose, Keyring
+from unsaid.core.errors import ApiError, ErrorCode
+from unsaid.core.rate_limit_stores import RateLimitStore
+
+
+class RateLimiter:
+    """`key_parts` name the action and the caller. The store receives only their HMAC."""
+
+    def __init__(self, store: RateLimitStore, keyring: Keyring) -> None:
+        self._store = store
+        self._keyring = keyring
+
+    async def count_request(self, limit: RateLimit, *key_parts: str | UUID) -> None:
+        """Count one request, or raise rate_limited if the window is full."""
+        retry_after_seconds = await self._store.acquire_slot(self._build_key(key_parts), limit)
+        if retry_after_seconds is not None:
+            raise ApiError(
+                ErrorCode.RATE_LIMITED,
+                f"The limit is {limit.count} requests per {limit.window_seconds} seconds.",
+                retry_after_seconds=_round_up_delay(retry_after_seconds),
+            )
+
+    @asynccontextmanager
+    async def count_password_attempt(
+        self, limit: RateLimit, *key_parts: str | UUID
+    ) -> AsyncIterator[int]:
+        """Guard a block that raises wrong_password, and yield the attempts left if it does.
+
+        Failure number `limit.count` raises password_locked instead, as does every attempt for the
+        next `limit.window_seconds`. An attempt is counted before the block runs and refunded
+        unless it fails, so concurrent guesses cannot exceed the limit.
+        """
+        key = self._build_key(key_parts)
+        counter_key, lock_key = f"{key}:attempts", f"{key}:lock"
+        if (lock_seconds := await self._store.get_ttl(lock_key)) > 0:
+            raise _build_lock_error(lock_seconds)
+
+        attempt_count = await self._store.increment(counter_key, 1, limit.window_seconds)
+        has_failed = False
+        try:
+            if attempt_count > limit.count:
+                raise _build_lock_error(await self._store.get_ttl(counter_key))
+            yield limit.count - attempt_count
+        except ApiError as error:
+            has_failed = error.code is ErrorCode.WRONG_PASSWORD
+            if has_failed and attempt_count == limit.count:
+                await self._store.increment(lock_key, 1, limit.window_seconds)
+                raise _build_lock_error(limit.window_seconds) from error
+            # A nested guard reports its last failure as a lock that wrong_password caused.
+            has_failed = has_failed or isinstance(error.__cause__, ApiError)
+            raise
+        finally:
+            if not has_failed:
+                await self._store.increment(counter_key, -1, limit.window_seconds)
+
+    def _build_key(self, key_parts: tuple[str | UUID, ...]) -> str:
+        return self._keyring.compute_hmac(KeyPurpose.RATE_LIMIT, *key_parts)[:16].hex()
+
+
+def _build_lock_error(remaining_seconds: float) -> ApiError:
+    return ApiError(
+        ErrorCode.PASSWORD_LOCKED,
+        "Too many wrong passwords.",
+        retry_after_seconds=_round_up_delay(remaining_seconds),
+    )
+
+
+def _round_up_delay(seconds: float) -> int:
+    return max(1, math.ceil(seconds))
