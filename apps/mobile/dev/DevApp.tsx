@@ -1,8 +1,18 @@
 import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
 import type { Services } from '../src/services';
+import { darkPalette, ThemeProvider } from '../src/theme';
+import { DevBar } from './panel/DevBar';
 
 export function DevApp({ services }: { services: Services }): ReactElement {
-  return <App services={services} />;
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider palette={darkPalette}>
+        <DevBar />
+      </ThemeProvider>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
 }

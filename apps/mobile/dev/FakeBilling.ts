@@ -1,9 +1,10 @@
 import type { Plan } from '../src/api/generated';
-import { getServices, type Billing, type PurchaseResult, type Unsubscribe } from '../src/services';
+import { ServerBilling } from '../src/native/billing';
+import type { PurchaseResult } from '../src/services';
 import { setPlan } from './devApi';
 import { useDevSettings } from './devSettings';
 
-export const SLOW_RESPONSE_MS = 3000;
+const SLOW_RESPONSE_MS = 3000;
 
 async function simulateStoreRequest(): Promise<void> {
   const { billingOutcome, isOffline } = useDevSettings.getState();
@@ -18,31 +19,19 @@ async function simulateStoreRequest(): Promise<void> {
 }
 
 /** Acts as an app store whose outcome is chosen in the dev panel. */
-export class FakeBilling implements Billing {
-  readonly purchaseMethod = 'in_app';
-  private readonly listeners = new Set<(plan: Plan) => void>();
+export class FakeBilling extends ServerBilling {
+  override readonly purchaseMethod = 'in_app';
 
-  async getPlan(): Promise<Plan> {
-    const { config, sessionTokenStorage } = getServices();
-    const headers = { Authorization: `Bearer ${await sessionTokenStorage.readToken()}` };
-    return (await (await fetch(`${config.serverUrl}/account`, { headers })).json()).plan;
-  }
-
-  async purchase(plan: Plan): Promise<PurchaseResult> {
+  override async purchase(plan: Plan): Promise<PurchaseResult> {
     await simulateStoreRequest();
     if (useDevSettings.getState().billingOutcome === 'cancel') return 'cancelled';
-    await setPlan(plan, await getServices().sessionTokenStorage.readToken());
-    this.listeners.forEach((listener) => listener(plan));
+    await setPlan(plan);
+    this.notifyListeners(plan);
     return 'purchased';
   }
 
-  async restore(): Promise<Plan> {
+  override async restore(): Promise<Plan> {
     await simulateStoreRequest();
-    return this.getPlan();
-  }
-
-  onChange(listener: (plan: Plan) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return super.restore();
   }
 }

@@ -2,6 +2,7 @@ import axios from 'axios';
 
 import type { Plan } from '../src/api/generated';
 import type { AppleCredential } from '../src/services';
+import { useSessionStore } from '../src/store/session';
 import { devConfig } from './config';
 
 export interface Fixtures {
@@ -32,14 +33,16 @@ export async function fetchMailbox(): Promise<Mail[]> {
   return (await client.get<Mail[]>('/mailbox')).data;
 }
 
-export async function createSignInLink(email: string): Promise<string> {
-  return (await client.post<{ url: string }>('/sign-in-links', { email })).data.url;
+export async function createSignInToken(email: string): Promise<string> {
+  const { data } = await client.post<{ url: string }>('/sign-in-links', { email });
+  return data.url.replace(/^.*#token=/, '');
 }
 
 export async function createAppleCredential(): Promise<AppleCredential> {
   return (await client.post<AppleCredential>('/apple-credentials')).data;
 }
 
-export async function setPlan(plan: Plan, sessionToken: string | null): Promise<void> {
+export async function setPlan(plan: Plan): Promise<void> {
+  const sessionToken = useSessionStore.getState().session?.sessionToken;
   await client.put('/plan', { plan }, { headers: { Authorization: `Bearer ${sessionToken}` } });
 }

@@ -38,6 +38,17 @@ body {
   display: flex;
 }
 
+/* On a phone, a multiline input grows with its text and no input has a focus ring. */
+textarea {
+  field-sizing: content;
+}
+
+#root input,
+[role='dialog'] input,
+textarea {
+  outline: none;
+}
+
 /* The page around the app in a wide window. */
 .frame-page {
   display: flex;

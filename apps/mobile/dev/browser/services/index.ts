@@ -1,3 +1,4 @@
+import { consoleCrashReporter } from '../../consoleCrashReporter';
 import type { PlatformServices } from '../../devServices';
 import { browserAppleSignIn } from './appleSignIn';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -17,7 +18,7 @@ export function createBrowserServices(initialPath: string): PlatformServices {
       readText: () => navigator.clipboard.readText(),
       writeText: (text) => void navigator.clipboard.writeText(text).catch(console.warn),
     },
-    crashReporter: { setEnabled: async () => {}, recordError: console.error },
+    crashReporter: consoleCrashReporter,
     DatePicker: BrowserDatePicker,
     files: browserFiles,
     haptics: { playSelection: () => {}, playSuccess: () => {} },

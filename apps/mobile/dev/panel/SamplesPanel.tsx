@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { ListRow, SectionLabel } from '../../src/components';
+import { copyText } from '../../src/screens/shared/copyText';
+import { fetchFixtures } from '../devApi';
+import { emitLink } from '../devServices';
+import { useDevQuery } from '../useDevQuery';
+import type { PanelProps } from './DevBarItem';
+import { PanelPlaceholder } from './PanelPlaceholder';
+
+export function SamplesPanel({ closePanel }: PanelProps): ReactElement {
+  const { data: fixtures, hasFailed } = useDevQuery(fetchFixtures);
+  if (!fixtures) return <PanelPlaceholder hasFailed={hasFailed} />;
+
+  async function openBox(url: string, password: string | null): Promise<void> {
+    if (password) copyText(password, 'Password copied');
+    await closePanel();
+    emitLink(url);
+  }
+
+  async function openReplies(replyToken: string): Promise<void> {
+    copyText(replyToken, 'Reply code copied. Paste it here.');
+    await closePanel();
+    emitLink('unsaid://replies');
+  }
+
+  return (
+    <>
+      <SectionLabel label="Send a suggestion" inset />
+      {fixtures.boxes.map(({ url, question, description, password }) => (
+        <ListRow
+          key={url}
+          title={question}
+          description={password ? `${description}\nPassword: ${password}` : description}
+          chevron
+          onPress={() => openBox(url, password)}
+        />
+      ))}
+      <SectionLabel label="Reply codes" inset />
+      {fixtures.replyCodes.map(({ description, replyToken }) => (
+        <ListRow
+          key={replyToken}
+          title={description}
+          description={replyToken}
+          chevron
+          onPress={() => openReplies(replyToken)}
+        />
+      ))}
+    </>
+  );
+}
