@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -9,19 +8,12 @@ import {
 import type { SessionTokenStorage } from '../services';
 
 const KEYCHAIN_SERVICE = 'com.unsaid.app.session';
-// Uninstalling clears AsyncStorage but not the Keychain. Without this key, a stored token belongs
-// to an earlier installation.
-const INSTALLATION_KEY = 'unsaid.hasWrittenSessionToken';
 
 async function deleteToken(): Promise<void> {
   await resetGenericPassword({ service: KEYCHAIN_SERVICE });
 }
 
 async function readToken(): Promise<string | null> {
-  if ((await AsyncStorage.getItem(INSTALLATION_KEY)) === null) {
-    await deleteToken();
-    return null;
-  }
   const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
   return credentials ? credentials.password : null;
 }
@@ -32,7 +24,6 @@ async function writeToken(token: string): Promise<void> {
     accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
   if (!result) throw new Error('setGenericPassword did not store the session token.');
-  await AsyncStorage.setItem(INSTALLATION_KEY, 'true');
 }
 
 export const sessionTokenStorage: SessionTokenStorage = { readToken, writeToken, deleteToken };

@@ -47,7 +47,6 @@
         <data android:scheme="https" />
         <data android:host="${serverHost}" />
         <data android:pathPrefix="/b/" />
-        <data android:path="/inbox" />
         <data android:path="/replies" />
         <data android:path="/sign-in" />
       </intent-filter>
