@@ -1,11 +1,6 @@
 """Sample data for development."""
 
-from fastapi import APIRouter
+from dev.seed.database import seed_database
+from dev.seed.fixtures import router
 
-from unsaid.core.context import Context
-
-router = APIRouter()
-
-
-async def seed_database(context: Context) -> None:
-    """Insert the sample data unless it is already there."""
+__all__ = ["router", "seed_database"]
