@@ -1,0 +1,46 @@
+{# Import with context: the macros read `form` and `errors`. #}
+
+{% macro render_hidden_fields() %}
+  {% for name in varargs if form[name] %}
+    <input type="hidden" name="{{ name }}" value="{{ form[name] }}">
+  {% endfor %}
+{% endmacro %}
+
+{% macro render_control_attributes(name) -%}
+  id="{{ name }}" name="{{ name }}"
+  {%- if name in errors %} aria-invalid="true" aria-describedby="{{ name }}-error" autofocus{% endif %}
+{%- endmacro %}
+
+{% macro render_field_error(name) %}
+  {% if name in errors %}
+    <p class="caption field-error" id="{{ name }}-error" role="alert">{{ errors[name] }}</p>
+  {% endif %}
+{% endmacro %}
+
+{# Extra keyword arguments become attributes of the input. #}
+{% macro render_input(name, label, hint=none) %}
+  <div class="field stack-tight">
+    <label class="label" for="{{ name }}">{{ label }}</label>
+    {% if hint %}<span class="caption field-hint">{{ hint }}</span>{% endif %}
+    <input class="input" {{ render_control_attributes(name) }}{{ kwargs | xmlattr }}>
+    {{ render_field_error(name) }}
+  </div>
+{% endmacro %}
+
+{# There is no maxlength attribute: it counts UTF-16 units and silently truncates a paste. #}
+{% macro render_text_area(name, label, placeholder, rows, max_length) %}
+  <div class="field stack-tight">
+    <label class="label" for="{{ name }}">{{ label }}</label>
+    <span class="caption field-hint">Up to {{ "{:,}".format(max_length) }} characters</span>
+    <textarea class="input" {{ render_control_attributes(name) }} rows="{{ rows }}" dir="auto"
+      placeholder="{{ placeholder }}" data-max-length="{{ max_length }}">{{ form[name] }}</textarea>
+    {{ render_field_error(name) }}
+    <p class="caption field-warning" role="status" hidden>
+      This seems to include an email address or a phone number, which could identify you.
+    </p>
+  </div>
+{% endmacro %}
+
+{% macro render_submit_button(action, label, class_name="button button-primary") %}
+  <button class="{{ class_name }}" name="action" value="{{ action }}">{{ label }}</button>
+{% endmacro %}
