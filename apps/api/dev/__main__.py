@@ -11,7 +11,7 @@ from sqlalchemy.exc import DBAPIError
 
 from dev.app import create_dev_app
 from dev.config import DevEnvironment
-from dev.database import create_database
+from dev.database import create_database, drop_database
 from dev.seed import seed_database
 from unsaid.core.context import Runtime
 from unsaid.core.logging import configure_logging
@@ -19,8 +19,10 @@ from unsaid.core.server import UVICORN_OPTIONS
 from unsaid.migrations import migrate_database
 
 
-def prepare_database(database_url: str) -> None:
+def prepare_database(database_url: str, *, reset: bool) -> None:
     try:
+        if reset:
+            drop_database(database_url)
         create_database(database_url)
     except DBAPIError as error:
         reason = str(error.orig).splitlines()[0].rpartition(": ")[2].strip()
@@ -36,13 +38,14 @@ async def run_seed(runtime: Runtime) -> None:
         await seed_database(context)
 
 
-def main(seed: Annotated[bool, typer.Option(help="Insert the sample data.")] = True) -> None:
+def main(
+    reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
+) -> None:
     configure_logging()
     environment = DevEnvironment()
     app = create_dev_app(environment)
-    prepare_database(environment.database_url)
-    if seed:
-        asyncio.run(run_seed(app.state.runtime))
+    prepare_database(environment.database_url, reset=reset)
+    asyncio.run(run_seed(app.state.runtime))
 
     typer.echo(f"API:     {environment.api_url}\nPreview: {environment.preview_urls[0]}")
     uvicorn.run(app, host=environment.api_host, port=environment.api_port, **UVICORN_OPTIONS)

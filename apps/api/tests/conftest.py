@@ -2,6 +2,7 @@
 
 import httpx2
 import pytest
+from fastapi import FastAPI
 from fastapi.testclient import TestClient
 from sqlalchemy import create_engine
 from sqlalchemy.orm import Session
@@ -72,15 +73,22 @@ def mailer():
     return InMemoryMailer()
 
 
-@pytest.fixture
-def apple_client(settings):
-    """A client with no server behind it. The Apple tests override this fixture."""
-    return FakeApple(settings).create_client("https://apple.invalid")
+@pytest.fixture(scope="session")
+def apple(database_url):
+    return FakeApple(build_dev_settings(database_url, PUBLIC_URL))
+
+
+@pytest.fixture(scope="session")
+def apple_url(apple):
+    apple_app = FastAPI()
+    apple_app.include_router(apple.create_router())
+    with serve_app(apple_app) as url:
+        yield url
 
 
 @pytest.fixture
-def services(mailer, apple_client):
-    return Services(mailer=mailer, apple=apple_client)
+def services(mailer, apple, apple_url):
+    return Services(mailer=mailer, apple=apple.create_client(apple_url))
 
 
 @pytest.fixture

@@ -17,11 +17,13 @@ from unsaid.core.config import Settings
 from unsaid.core.context import Runtime, Services
 from unsaid.core.error_handling import add_error_handling
 from unsaid.core.errors import ErrorResponse
+from unsaid.core.headers import DefaultHeadersMiddleware
 from unsaid.core.server import MAX_BODY_BYTES
 from unsaid.exports.router import router as exports_router
 from unsaid.health import router as health_router
 from unsaid.inbox.router import router as inbox_router
 from unsaid.integrations.router import router as integrations_router
+from unsaid.jobs.schedule import run_jobs
 from unsaid.pages.router import router as pages_router
 from unsaid.realtime.server import RealtimeServer
 from unsaid.submissions.router import router as submissions_router
@@ -48,7 +50,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        async with runtime.run(), realtime.run(runtime):
+        async with runtime.run(), realtime.run(runtime), run_jobs(runtime):
             yield
 
     app = FastAPI(
@@ -73,5 +75,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     # Each middleware wraps the ones added before it.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     add_error_handling(app)
+    app.add_middleware(DefaultHeadersMiddleware)
     app.add_middleware(realtime.wrap_app)
     return app

@@ -3,10 +3,12 @@
 import re
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, HttpUrl, PositiveInt, SecretStr
+from pydantic import AfterValidator, BaseModel, BeforeValidator, HttpUrl, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from unsaid.core.schemas import Email
+
+_HEX_256_BITS = re.compile("[0-9a-fA-F]{64}")
 
 
 def _validate_database_url(url: str) -> str:
@@ -22,7 +24,7 @@ def _validate_redis_url(url: str) -> str:
 
 
 def _validate_master_key(key: SecretStr) -> SecretStr:
-    if not re.fullmatch("[0-9a-fA-F]{64}", key.get_secret_value()):
+    if not _HEX_256_BITS.fullmatch(key.get_secret_value()):
         raise ValueError("Must be 64 hexadecimal digits; run `unsaid generate-master-key`")
     return key
 
@@ -34,6 +36,18 @@ def _normalize_origin(value: str) -> str:
     return str(url).removesuffix("/")
 
 
+def _split_list(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+def _normalize_fingerprint(fingerprint: str) -> str:
+    digits = fingerprint.replace(":", "")
+    if not _HEX_256_BITS.fullmatch(digits):
+        raise ValueError("Must be a SHA-256 fingerprint of 32 hexadecimal pairs")
+    return bytes.fromhex(digits).hex(":").upper()
+
+
+Fingerprint = Annotated[str, AfterValidator(_normalize_fingerprint)]
 MasterKey = Annotated[SecretStr, AfterValidator(_validate_master_key)]
 
 
@@ -55,8 +69,9 @@ class RateLimits(BaseModel, frozen=True, extra="forbid"):
     sign_ins_per_ip_address: RateLimit = RateLimit(count=100)
 
 
-class Settings(BaseSettings):
+class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(
+        enable_decoding=False,
         env_ignore_empty=True,
         env_nested_delimiter="__",
         nested_model_default_partial_update=True,
@@ -67,17 +82,23 @@ class Settings(BaseSettings):
     database_url: Annotated[str, AfterValidator(_validate_database_url)]
     # Submissions to one box queue on its row lock, so a larger pool only adds contention.
     database_pool_size: PositiveInt = 4
-    redis_url: Annotated[str, AfterValidator(_validate_redis_url)] | None = None
 
+
+class EncryptionSettings(DatabaseSettings):
     master_key: MasterKey
     previous_master_key: MasterKey | None = None
 
+
+class Settings(EncryptionSettings):
+    redis_url: Annotated[str, AfterValidator(_validate_redis_url)] | None = None
     public_url: Annotated[str, AfterValidator(_normalize_origin)]
     support_email: Email
 
     apple_team_id: str
     apple_bundle_id: str = "com.unsaid.app"
     android_package_name: str = "com.unsaid.app"
-    android_certificate_fingerprints: list[str] = []
+    android_certificate_fingerprints: Annotated[
+        list[Fingerprint], BeforeValidator(_split_list)
+    ] = []
 
     rate_limits: RateLimits = RateLimits()

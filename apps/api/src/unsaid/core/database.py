@@ -7,7 +7,7 @@ from sqlalchemy import ARRAY, DateTime, Enum, MetaData, Text
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
-from unsaid.core.config import Settings
+from unsaid.core.config import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
@@ -38,7 +38,7 @@ class Model(DeclarativeBase):
     )
 
 
-def create_database_engine(settings: Settings) -> AsyncEngine:
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         settings.database_url,
         pool_size=settings.database_pool_size,

@@ -6,8 +6,9 @@ from collections.abc import Iterable
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from psycopg.errors import ForeignKeyViolation
 from pydantic_core import ErrorDetails
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
@@ -42,7 +43,7 @@ def to_api_error(exception: Exception) -> ApiError:
             return ApiError(ErrorCode.VALIDATION_FAILED, "The request is invalid.", fields=fields)
         case HTTPException() if exception.status_code in _FRAMEWORK_ERRORS:
             return ApiError(*_FRAMEWORK_ERRORS[exception.status_code])
-        case StaleDataError():
+        case StaleDataError() | IntegrityError(orig=ForeignKeyViolation()):
             return ApiError(ErrorCode.NOT_FOUND, "A concurrent request deleted the resource.")
         case OperationalError() | PoolTimeoutError():
             logger.error("The database is unavailable", exc_info=exception)

@@ -35,11 +35,6 @@ def _format_exception(exception: BaseException) -> str:
 
 
 def configure_logging() -> None:
-    # At INFO, uvicorn logs the IP address of each request and, on uvicorn.error, each WebSocket.
-    uvicorn_loggers = {
-        name: {"level": "WARNING", "handlers": [], "propagate": True}
-        for name in ("uvicorn", "uvicorn.access", "uvicorn.error")
-    }
     logging.config.dictConfig(
         {
             "version": 1,
@@ -47,6 +42,12 @@ def configure_logging() -> None:
             "formatters": {"redacting": {"()": RedactingFormatter}},
             "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
             "root": {"level": "WARNING", "handlers": ["stderr"]},
-            "loggers": {"unsaid": {"level": "INFO"}, **uvicorn_loggers},
+            "loggers": {
+                "unsaid": {"level": "INFO"},
+                "uvicorn": {"handlers": [], "propagate": True},
+                "uvicorn.access": {"handlers": [], "propagate": False},
+                # At INFO, this logger records the IP address of each WebSocket.
+                "uvicorn.error": {"level": "WARNING"},
+            },
         }
     )

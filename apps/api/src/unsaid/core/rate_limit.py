@@ -50,12 +50,10 @@ class RateLimiter:
                 raise _build_lock_error(await self._store.get_ttl(counter_key))
             yield limit.count - attempt_count
         except ApiError as error:
-            has_failed = error.code is ErrorCode.WRONG_PASSWORD
+            has_failed = _is_wrong_password(error)
             if has_failed and attempt_count == limit.count:
                 await self._store.increment(lock_key, 1, limit.window_seconds)
                 raise _build_lock_error(limit.window_seconds) from error
-            # A nested guard reports its last failure as a lock that wrong_password caused.
-            has_failed = has_failed or isinstance(error.__cause__, ApiError)
             raise
         finally:
             if not has_failed:
@@ -63,6 +61,13 @@ class RateLimiter:
 
     def _build_key(self, key_parts: tuple[str | UUID, ...]) -> str:
         return self._keyring.compute_hmac(KeyPurpose.RATE_LIMIT, *key_parts)[:16].hex()
+
+
+def _is_wrong_password(error: BaseException | None) -> bool:
+    """Also true for the password_locked that a nested guard raises from its last failure."""
+    return isinstance(error, ApiError) and (
+        error.code is ErrorCode.WRONG_PASSWORD or _is_wrong_password(error.__cause__)
+    )
 
 
 def _build_lock_error(remaining_seconds: float) -> ApiError:

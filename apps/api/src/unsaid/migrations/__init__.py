@@ -2,6 +2,9 @@
 
 from alembic import command
 from alembic.config import Config
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import NullPool, create_engine
 
 
 def build_alembic_config(database_url: str) -> Config:
@@ -12,3 +15,9 @@ def build_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str) -> None:
     command.upgrade(build_alembic_config(database_url), "head")
+
+
+def is_database_migrated(database_url: str) -> bool:
+    head = ScriptDirectory.from_config(build_alembic_config(database_url)).get_current_head()
+    with create_engine(database_url, poolclass=NullPool).connect() as connection:
+        return MigrationContext.configure(connection).get_current_revision() == head
