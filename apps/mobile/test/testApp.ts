@@ -5,6 +5,7 @@ import axios from 'axios';
 import { startApp } from '../src/startup';
 import { REFRESH_DELAY_MS } from '../src/store/refresh';
 import { signInWithToken } from '../src/store/session';
+import { hideToast, useToastStore } from '../src/store/toast';
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { fakeSockets } from './fakeSocket';
 import { OwnerApiStub, type OwnerFixtures } from './ownerApiStub';
@@ -21,6 +22,7 @@ afterEach(async () => {
   stopApp?.();
   stopApp = null;
   fakeSockets.length = 0;
+  hideToast();
   await AsyncStorage.clear();
 });
 
@@ -42,6 +44,10 @@ export async function runAction<Result>(action: () => Result | Promise<Result>) 
 /** Advances the clock past the socket's handshake and a scheduled refresh. */
 export async function waitForRefresh() {
   await advanceTime(2 * REFRESH_DELAY_MS);
+}
+
+export function getToast() {
+  return useToastStore.getState().toast;
 }
 
 /** Returns every key and value in AsyncStorage as one string. */

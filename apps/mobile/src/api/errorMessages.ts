@@ -1,5 +1,6 @@
 import { type ApiErrorCode, toApiError } from './errors';
 
+export const SIGNED_OUT_MESSAGE = 'You’ve been signed out. Sign in again to carry on.';
 const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 
 const MESSAGES: Record<ApiErrorCode, string> = {
@@ -8,7 +9,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   unknown_error: GENERIC_MESSAGE,
   invalid_sign_in_token: 'This sign-in link has expired or was already used. Ask for a new one.',
   invalid_apple_token: 'Apple couldn’t confirm it’s you. Please try again.',
-  unauthorized: 'You’ve been signed out. Sign in again to carry on.',
+  unauthorized: SIGNED_OUT_MESSAGE,
   plan_required: 'Your plan doesn’t include this. Upgrade to use it.',
   box_limit_reached: 'Your plan has no room for another box. Upgrade to add more.',
   active_box_limit_reached: 'Your plan allows one active box. Turn the other off, or upgrade.',

@@ -1,7 +1,7 @@
 import { type ApiError, toApiError } from '../api/errors';
 import { EMPTY_OWNER_DATA, type OwnerDataUpdate } from '../offline/ownerData';
 import { trimCache } from '../offline/trimCache';
-import { createPersistedOwnerStore } from './ownerStores';
+import { createOwnerStore, createPersistedOwnerStore } from './ownerStores';
 
 /** Holds only what the server has confirmed. Screens read it through `useOptimisticData`. */
 export const useCacheStore = createPersistedOwnerStore(EMPTY_OWNER_DATA, {
@@ -10,24 +10,28 @@ export const useCacheStore = createPersistedOwnerStore(EMPTY_OWNER_DATA, {
   partialize: trimCache,
 });
 
-const activeMutations = new Set<Promise<unknown>>();
-let mutationCount = 0;
+/** `revision` increases whenever a mutation starts or is committed. */
+const mutationStore = createOwnerStore({ revision: 0, activeRequests: [] as Promise<unknown>[] });
 
 /** Records a change that the server has already made. */
 export function commitMutation(update: OwnerDataUpdate): void {
-  mutationCount += 1;
+  mutationStore.setState(({ revision }) => ({ revision: revision + 1 }));
   useCacheStore.setState(update);
 }
 
 /** Runs a request that changes server data, and records its result. */
 export async function runMutation(send: () => Promise<OwnerDataUpdate>): Promise<void> {
-  mutationCount += 1;
-  const mutation = send();
-  activeMutations.add(mutation);
+  const request = send();
+  mutationStore.setState(({ revision, activeRequests }) => ({
+    revision: revision + 1,
+    activeRequests: [...activeRequests, request],
+  }));
   try {
-    commitMutation(await mutation);
+    commitMutation(await request);
   } finally {
-    activeMutations.delete(mutation);
+    mutationStore.setState(({ activeRequests }) => ({
+      activeRequests: activeRequests.filter((other) => other !== request),
+    }));
   }
 }
 
@@ -43,17 +47,17 @@ export async function runQuery<Result>(
   commit: (result: Result) => void,
   signal: AbortSignal,
 ): Promise<ApiError | null> {
-  while (activeMutations.size > 0) {
-    await Promise.allSettled([...activeMutations]);
+  while (mutationStore.getState().activeRequests.length > 0) {
+    await Promise.allSettled(mutationStore.getState().activeRequests);
   }
-  const initialMutationCount = mutationCount;
+  const { revision } = mutationStore.getState();
   let result: Result;
   try {
     result = await fetchResult();
   } catch (error) {
     return toApiError(error);
   }
-  if (mutationCount !== initialMutationCount) {
+  if (mutationStore.getState().revision !== revision) {
     return runQuery(fetchResult, commit, signal);
   }
   if (!signal.aborted) {

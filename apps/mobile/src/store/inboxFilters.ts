@@ -1,8 +1,8 @@
-import { formatISO } from 'date-fns/formatISO';
 import { subDays } from 'date-fns/subDays';
 
 import type { Moderation, ResolutionStatus, Suggestion } from '../api/generated';
 import type { SuggestionQuery } from '../api/suggestionPages';
+import { formatIsoDate } from '../format/dates';
 
 const PRESET_DAY_COUNTS = { last7Days: 7, last30Days: 30 };
 
@@ -40,10 +40,6 @@ const EQUALITY_FILTERS = [
   'awaitingReply',
 ] as const;
 
-export function toIsoDate(date: Date): string {
-  return formatISO(date, { representation: 'date' });
-}
-
 export function toSuggestionQuery({ date, ...equalityFilters }: InboxFilters): SuggestionQuery {
   return { ...equalityFilters, ...(date && toDateRange(date)) };
 }
@@ -77,11 +73,11 @@ function toDateRange(date: DatePreset | DateRange): DateRange {
   }
   const today = new Date();
   const firstDay = subDays(today, PRESET_DAY_COUNTS[date] - 1);
-  return { startDate: toIsoDate(firstDay), endDate: toIsoDate(today) };
+  return { startDate: formatIsoDate(firstDay), endDate: formatIsoDate(today) };
 }
 
 function isInDateRange(row: Suggestion, { startDate, endDate }: DateRange): boolean {
-  const date = toIsoDate(new Date(row.createdAt));
+  const date = formatIsoDate(new Date(row.createdAt));
   return startDate <= date && date <= endDate;
 }
 

@@ -29,6 +29,12 @@ function reportStorageError(error: unknown): void {
   showToast({ message: 'We couldn’t save to this phone. Check that it has free space.' });
 }
 
+function reportHydrationError(_state: unknown, error: unknown): void {
+  if (error) {
+    getServices().crashReporter.recordError(error);
+  }
+}
+
 /** Scopes each key to the current owner, and stores nothing while there is none. */
 const ownerStorage: StateStorage = {
   getItem: (name) => currentOwnerId && AsyncStorage.getItem(getStorageKey(currentOwnerId, name)),
@@ -53,7 +59,12 @@ export function createPersistedOwnerStore<State>(
 ): Store<State> {
   const storage = createJSONStorage<State>(() => ownerStorage);
   const store = create<State>()(
-    persist(() => initialState, { ...options, storage, skipHydration: true }),
+    persist(() => initialState, {
+      ...options,
+      storage,
+      skipHydration: true,
+      onRehydrateStorage: () => reportHydrationError,
+    }),
   );
   resetCallbacks.push(() => store.setState(initialState, true));
   rehydrateCallbacks.push(store.persist.rehydrate);

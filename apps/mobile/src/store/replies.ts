@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import type { Message } from '../api/generated';
+import { normalizeText } from '../format/text';
 import { appendMissing } from '../offline/collections';
 import { useOptimisticData } from './optimisticData';
 import { discardFailedReply, setReplyDraft, useUnsentTextStore } from './unsentText';
@@ -38,7 +39,7 @@ export function sendReply(suggestionId: string, text: string): void {
   enqueueWrite({
     type: 'sendReply',
     suggestionId,
-    message: { id: createUuid(), author: 'owner', body: text.trim(), createdAt },
+    message: { id: createUuid(), author: 'owner', body: normalizeText(text), createdAt },
   });
   setReplyDraft(suggestionId, '');
 }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { authClient, getSessionOptions } from '../api/clients';
+import { SIGNED_OUT_MESSAGE } from '../api/errorMessages';
 import * as api from '../api/generated';
 import { getServices, type Unsubscribe } from '../services';
 import { getDeviceTimeZone } from './account';
@@ -13,7 +14,7 @@ import {
   type StoredSession,
   writeStoredSession,
 } from './sessionStorage';
-import { showToast } from './toast';
+import { hideToast, showToast } from './toast';
 
 export type SessionStatus = 'restoring' | 'signedOut' | 'signedIn';
 
@@ -84,8 +85,8 @@ export async function deleteAccount(): Promise<void> {
 export async function expireSession(): Promise<void> {
   const { session } = useSessionStore.getState();
   if (session) {
-    showToast({ message: 'You’ve been signed out. Sign in again to carry on.' });
     await endSession(session, { keepUnsentChanges: true });
+    showToast({ message: SIGNED_OUT_MESSAGE });
   }
 }
 
@@ -124,6 +125,8 @@ async function endSession(
   { keepUnsentChanges = false } = {},
 ): Promise<void> {
   closeSession();
+  // A toast's action, such as Undo, belongs to this owner.
+  hideToast();
   await Promise.all([
     deleteStoredSession(),
     deletePersistedStores(ownerId, keepUnsentChanges ? ['cache'] : undefined),
