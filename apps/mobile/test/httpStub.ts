@@ -22,7 +22,11 @@ export class StubResponse {
   ) {}
 }
 
-export function errorResponse(status: number, code: ErrorCode, details?: Partial<ErrorResponse>) {
+export function buildErrorResponse(
+  status: number,
+  code: ErrorCode,
+  details?: Partial<ErrorResponse>,
+) {
   return new StubResponse(status, { code, message: code, ...details });
 }
 

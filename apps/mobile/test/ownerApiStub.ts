@@ -7,7 +7,7 @@ import type {
   SuggestionThread,
 } from '../src/api/generated';
 import { buildAccount, buildBox, buildChannel, buildMessage } from './factories';
-import { errorResponse, HttpStub, type StubRequest } from './httpStub';
+import { buildErrorResponse, HttpStub, type StubRequest } from './httpStub';
 
 export interface OwnerFixtures {
   account?: Account;
@@ -124,7 +124,7 @@ export class OwnerApiStub extends HttpStub {
   private onBox<Body>(route: string, handler: (box: Box, request: StubRequest<Body>) => unknown) {
     this.on<Body>(route, (request) => {
       const box = this.boxes.find(({ id }) => id === request.params.boxId);
-      return box ? handler(box, request) : errorResponse(404, 'not_found');
+      return box ? handler(box, request) : buildErrorResponse(404, 'not_found');
     });
   }
 
@@ -134,7 +134,7 @@ export class OwnerApiStub extends HttpStub {
   ) {
     this.on<Body>(route, (request) => {
       const thread = this.suggestions.find(({ id }) => id === request.params.id);
-      return thread ? handler(thread, request) : errorResponse(404, 'not_found');
+      return thread ? handler(thread, request) : buildErrorResponse(404, 'not_found');
     });
   }
 
