@@ -1,11 +1,35 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { View } from 'react-native';
 
-import { AppBar, Screen } from '../../components';
+import { Screen } from '../../components';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useInbox } from '../../store/inbox';
+import { OfflineBanner } from '../shared/OfflineBanner';
+import { InboxHeader } from './InboxHeader';
+import { InboxList } from './list/InboxList';
+import { SelectionActions } from './selection/SelectionActions';
+import { SelectionHeader } from './selection/SelectionHeader';
+import { useSelection } from './selection/useSelection';
 
-export function InboxScreen(): ReactElement {
+export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactElement {
+  const inbox = useInbox();
+  const selection = useSelection(inbox.rows);
+  const display = selection.isActive ? 'none' : 'flex';
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display } });
+  }, [navigation, display]);
+
   return (
     <Screen>
-      <AppBar large title="Inbox" />
+      <OfflineBanner />
+      {/* Hidden, not unmounted, so that a search continues after a bulk action. */}
+      <View style={{ display }}>
+        <InboxHeader />
+      </View>
+      {selection.isActive && <SelectionHeader selection={selection} />}
+      <InboxList inbox={inbox} selection={selection} />
+      {selection.isActive && <SelectionActions selection={selection} />}
     </Screen>
   );
 }

@@ -1,0 +1,72 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactElement, useRef, useState } from 'react';
+
+import { AppBar, IconButton, type SheetHandle, TextButton } from '../../components';
+import { useBoxes } from '../../store/boxes';
+import { setInboxFilters, setInboxSearch, useInboxFilters } from '../../store/inbox';
+import { BoxMenuSheet, useBoxMenuLabel } from '../shared/BoxMenuSheet';
+import { FilterBar } from './filters/FilterBar';
+import { FilterSheet } from './filters/FilterSheet';
+import { SearchBar } from './SearchBar';
+
+export function InboxHeader(): ReactElement {
+  const filters = useInboxFilters();
+  const boxLabel = useBoxMenuLabel(filters.boxId);
+  const hasSeveralBoxes = useBoxes().boxes.length > 1;
+  const boxSheetRef = useRef<SheetHandle>(null);
+  const filterSheetRef = useRef<SheetHandle>(null);
+  const [draftFilters, setDraftFilters] = useState(filters);
+  const [isSearching, setIsSearching] = useState(false);
+
+  function openFilterSheet(): void {
+    setDraftFilters(filters);
+    filterSheetRef.current?.open();
+  }
+
+  function cancelSearch(): void {
+    setIsSearching(false);
+    setInboxSearch('');
+  }
+
+  const filterButton = (
+    <IconButton icon={SlidersHorizontal} label="Filters" onPress={openFilterSheet} />
+  );
+  return (
+    <>
+      {isSearching ? (
+        <SearchBar filterButton={filterButton} onCancel={cancelSearch} />
+      ) : (
+        <AppBar
+          large
+          title="Inbox"
+          leading={
+            hasSeveralBoxes && (
+              <TextButton
+                label={boxLabel}
+                accessibilityLabel={`Box: ${boxLabel}`}
+                trailingIcon={ChevronDown}
+                onPress={() => boxSheetRef.current?.open()}
+              />
+            )
+          }
+          iconButtons={
+            <>
+              <IconButton icon={Search} label="Search" onPress={() => setIsSearching(true)} />
+              {filterButton}
+            </>
+          }
+        />
+      )}
+      <FilterBar />
+      <BoxMenuSheet
+        ref={boxSheetRef}
+        boxId={filters.boxId}
+        // Categories belong to a box, so the category filter does not carry over.
+        onChange={(boxId) => setInboxFilters({ ...filters, boxId, category: undefined })}
+      />
+      <FilterSheet ref={filterSheetRef} filters={draftFilters} onChange={setDraftFilters} />
+    </>
+  );
+}

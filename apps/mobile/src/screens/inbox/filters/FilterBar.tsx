@@ -1,0 +1,83 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Chip, Row, TextButton } from '../../../components';
+import { formatCappedCount } from '../../../format/numbers';
+import { setInboxFilters, useInboxFilters } from '../../../store/inbox';
+import { useFlaggedCount, useUnreadCount } from '../../../store/inboxCounts';
+import { DEFAULT_FILTERS } from '../../../store/inboxFilters';
+import { createStyles, spacing } from '../../../theme';
+import {
+  applyQuickFilter,
+  findQuickFilter,
+  listActiveFilters,
+  QUICK_FILTER_NAMES,
+  type QuickFilterName,
+  removeFilter,
+} from './filterChips';
+
+/** The quick filters and, below them, any other combination as removable chips. */
+export function FilterBar(): ReactElement {
+  const styles = useStyles();
+  const filters = useInboxFilters();
+  const selectedName = findQuickFilter(filters);
+  const counts: Partial<Record<QuickFilterName, number>> = {
+    Unread: useUnreadCount(filters.boxId),
+    Flagged: useFlaggedCount(filters.boxId),
+  };
+
+  return (
+    <View style={styles.bar}>
+      <ChipScrollView>
+        {QUICK_FILTER_NAMES.map((name) => (
+          <Chip
+            key={name}
+            label={counts[name] ? `${name} ${formatCappedCount(counts[name])}` : name}
+            selected={name === selectedName}
+            onPress={() =>
+              setInboxFilters(applyQuickFilter(filters, name === selectedName ? 'All' : name))
+            }
+          />
+        ))}
+      </ChipScrollView>
+      {selectedName === undefined && (
+        <Row gap="md" style={styles.activeFilters}>
+          <ChipScrollView>
+            {listActiveFilters(filters).map(({ name, label }) => (
+              <Chip
+                key={name}
+                label={label}
+                accessibilityLabel={`${label} filter`}
+                selected
+                trailingIcon={X}
+                onPress={() => setInboxFilters(removeFilter(filters, name))}
+              />
+            ))}
+          </ChipScrollView>
+          <TextButton label="Clear filters" onPress={() => setInboxFilters(DEFAULT_FILTERS)} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+function ChipScrollView({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { paddingBottom: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.screenMargin },
+  activeFilters: { paddingRight: spacing.screenMargin },
+}));
