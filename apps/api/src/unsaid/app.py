@@ -12,6 +12,7 @@ from unsaid.accounts.router import router as accounts_router
 from unsaid.analytics.router import router as analytics_router
 from unsaid.api_keys.router import router as api_keys_router
 from unsaid.auth.router import router as auth_router
+from unsaid.boxes.public_router import router as public_boxes_router
 from unsaid.boxes.router import router as boxes_router
 from unsaid.core.config import Settings
 from unsaid.core.context import Runtime, Services
@@ -34,6 +35,7 @@ ROUTERS = (
     accounts_router,
     api_keys_router,
     boxes_router,
+    public_boxes_router,
     access_router,
     submissions_router,
     inbox_router,

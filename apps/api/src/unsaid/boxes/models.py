@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from unsaid.core.clock import get_current_time
 from unsaid.core.database import Model
@@ -68,6 +68,10 @@ class Box(Model):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     # No `onupdate`: the counter update would then record the exact time of a submission.
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    channels: Mapped[list["ShareChannel"]] = relationship(
+        order_by="ShareChannel.sequence", lazy="raise", passive_deletes="all"
+    )
 
 
 class SlugReservation(Model):
