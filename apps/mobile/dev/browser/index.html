@@ -9,7 +9,7 @@
   </head>
   <body>
     <div id="root"></div>
-    <template id="frame">
+    <template>
       <main class="frame-page">
         <header>
           <img src="/favicon.svg" alt="" width="72" height="72" />
