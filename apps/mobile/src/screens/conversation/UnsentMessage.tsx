@@ -1,23 +1,33 @@
 import type { ReactElement } from 'react';
 
-import { Column, ErrorText, Row, Text, TextButton } from '../../components';
+import { ErrorText, Row, Text, TextButton } from '../../components';
+import { requestConfirmation } from '../../store/confirmation';
 import { MessageBubble } from './MessageBubble';
 
 interface UnsentMessageProps {
   body: string | null;
-  /** The user-facing reason for a failed delivery, or null while the message is being sent. */
+  /** Null while the message is being sent. */
   errorMessage: string | null;
   onRetry: () => void;
   onDiscard: () => void;
 }
 
-/** An outgoing message that the server has not confirmed. */
 export function UnsentMessage({
   body,
   errorMessage,
   onRetry,
   onDiscard,
 }: UnsentMessageProps): ReactElement {
+  async function discardMessage(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard this message?',
+      message: 'It was not sent, and its text will be lost.',
+      confirmLabel: 'Discard',
+      destructive: true,
+    });
+    if (isConfirmed) onDiscard();
+  }
+
   return (
     <MessageBubble body={body} outgoing>
       {errorMessage === null ? (
@@ -25,13 +35,13 @@ export function UnsentMessage({
           Sending…
         </Text>
       ) : (
-        <Column align="flex-end">
+        <>
           <ErrorText message={errorMessage} align="right" />
-          <Row gap="xl">
-            <TextButton label="Discard" color="textSecondary" onPress={onDiscard} />
+          <Row gap="lg">
+            <TextButton label="Discard" color="textSecondary" onPress={discardMessage} />
             <TextButton label="Retry" onPress={onRetry} />
           </Row>
-        </Column>
+        </>
       )}
     </MessageBubble>
   );
