@@ -4,16 +4,13 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from psycopg.errors import ForeignKeyViolation
-from sqlalchemy import bindparam, insert, select
-from sqlalchemy.exc import IntegrityError
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import bindparam, select
+from sqlalchemy.dialects.postgresql import insert
 
 from unsaid.access.client import ClientIdentity
 from unsaid.access.tokens import EmailClaims, spend_access_token, verify_access_token
 from unsaid.boxes.blocked_words import find_blocked_words
 from unsaid.boxes.models import Box, IdentityMode
-from unsaid.boxes.ownership import BoxNotFoundError
 from unsaid.boxes.public import PublishedBox, get_published_box, require_active_state
 from unsaid.core.clock import floor_to_hour, get_current_time
 from unsaid.core.context import Context
@@ -26,7 +23,11 @@ from unsaid.submissions.schemas import SuggestionCreate, SuggestionReceipt
 
 # Built once, because every submission runs them.
 _SELECT_ORIGINAL = select(Suggestion).where(Suggestion.reply_token_hash == bindparam("token_hash"))
-_INSERT_SUGGESTION = insert(Suggestion)
+_INSERT_SUGGESTION = (
+    insert(Suggestion)
+    .on_conflict_do_nothing(index_elements=[Suggestion.reply_token_hash])
+    .returning(Suggestion.id)
+)
 
 
 async def submit_suggestion(
@@ -85,7 +86,8 @@ async def _create_suggestion(
     columns = _build_metadata(box, content, email_claims, created_at)
     columns |= _encrypt_content(cipher, suggestion_id, content)
     connection = await context.session.connection()
-    await _insert_suggestion(connection, columns)
+    if await connection.scalar(_INSERT_SUGGESTION, columns) is None:
+        raise ApiError(ErrorCode.REPLY_TOKEN_CONFLICT, "replyToken is already in use.")
     if email_claims:
         await spend_access_token(context.session, email_claims.jti, created_at)
     # Last, because other submissions to the box wait from here until the commit.
@@ -142,12 +144,3 @@ def _encrypt_content(cipher: BoxCipher, row_id: UUID, content: SuggestionCreate)
             content.display_name, row_id, EncryptedField.DISPLAY_NAME
         )
     return columns
-
-
-async def _insert_suggestion(connection: AsyncConnection, columns: dict[str, Any]) -> None:
-    try:
-        await connection.execute(_INSERT_SUGGESTION, columns)
-    except IntegrityError as error:
-        if isinstance(error.orig, ForeignKeyViolation):
-            raise BoxNotFoundError from None
-        raise ApiError(ErrorCode.REPLY_TOKEN_CONFLICT, "replyToken is already in use.") from None
