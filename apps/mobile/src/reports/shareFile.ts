@@ -1,0 +1,16 @@
+import { getServices, type TemporaryFile } from '../services';
+
+/** Opens the system share sheet, then deletes `file` whether or not the share succeeded. */
+export async function shareTemporaryFile(file: TemporaryFile): Promise<void> {
+  const { files, sharing } = getServices();
+  try {
+    await sharing.shareFile(file);
+  } finally {
+    await files.deleteFile(file);
+  }
+}
+
+/** `fileName` includes the extension. */
+export async function sharePdf(fileName: string, html: string): Promise<void> {
+  await shareTemporaryFile(await getServices().pdfRenderer.renderPdf({ fileName, html }));
+}
