@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { createSignInToken } from './api';
 
+type TabName = 'Boxes' | 'Inbox' | 'Analytics' | 'Settings';
+
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -15,7 +17,7 @@ export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text).and(page.locator(':visible:not([aria-hidden="true"] *)'));
 }
 
-export function getTab(page: Page, name: 'Boxes' | 'Inbox' | 'Analytics' | 'Settings') {
+export function getTab(page: Page, name: TabName) {
   return page.getByRole('tab', { name });
 }
 
@@ -31,4 +33,9 @@ export async function pressDialogButton(page: Page, name: string) {
 export async function signIn(page: Page, { email }: { email: string }) {
   await page.goto(`/sign-in#token=${await createSignInToken(email)}`);
   await expect(getTab(page, 'Boxes')).toBeVisible();
+}
+
+export async function openTab(page: Page, owner: { email: string }, name: TabName) {
+  await signIn(page, owner);
+  await getTab(page, name).click();
 }
