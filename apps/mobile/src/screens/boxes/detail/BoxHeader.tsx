@@ -1,0 +1,128 @@
+import Printer from 'lucide-react-native/icons/printer';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { type ReactElement, useRef } from 'react';
+import { Pressable } from 'react-native';
+
+import { BoxIllustration } from '../../../brand/BoxIllustration';
+import {
+  Button,
+  Column,
+  Row,
+  type SheetHandle,
+  StatusLabel,
+  type StatusLabelProps,
+  Text,
+} from '../../../components';
+import { useRootNavigation } from '../../../navigation/useRootNavigation';
+import { useAccount } from '../../../store/account';
+import type { OwnerBox } from '../../../store/boxes';
+import { createStyles, opacities, spacing } from '../../../theme';
+import { useAsyncAction } from '../../shared/useAsyncAction';
+import { BOX_STATE_LABELS } from '../boxStates';
+import { BoxLink } from '../sharing/BoxLink';
+import { hasLink, type LinkedBox } from '../sharing/boxLinks';
+import { BoxQrCode } from '../sharing/BoxQrCode';
+import { reportShareFailure, sharePoster } from '../sharing/shareBox';
+import { ShareSheet } from '../sharing/ShareSheet';
+import { useSetBoxStatus } from './useSetBoxStatus';
+
+const QR_CODE_SIZE = 184;
+
+export function BoxHeader({ box }: { box: OwnerBox }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="lg" style={styles.header}>
+      <Text role="heading" variant="title" align="center">
+        {box.question}
+      </Text>
+      <HeaderContent box={box} />
+    </Column>
+  );
+}
+
+function HeaderContent({ box }: { box: OwnerBox }): ReactElement {
+  const setBoxStatus = useSetBoxStatus(box.id);
+  if (box.status === 'draft') {
+    return (
+      <>
+        <LinkPlaceholder
+          {...BOX_STATE_LABELS.draft}
+          message="Only you can see this box. Publish it to get its link and QR code."
+        />
+        <Button label="Publish" onPress={() => setBoxStatus('active')} />
+      </>
+    );
+  }
+  if (!hasLink(box)) {
+    return (
+      <LinkPlaceholder
+        label="Waiting to send"
+        color="warning"
+        message="Saved on this phone. Its link and QR code come when you reconnect."
+      />
+    );
+  }
+  return <SharingControls box={box} />;
+}
+
+function LinkPlaceholder({
+  message,
+  ...labelProps
+}: StatusLabelProps & { message: string }): ReactElement {
+  return (
+    <Column gap="lg" align="center">
+      <BoxIllustration variant="empty" />
+      <Column gap="sm" align="center">
+        <StatusLabel {...labelProps} />
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+function SharingControls({ box }: { box: LinkedBox }): ReactElement {
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const features = useAccount()?.limits.features ?? [];
+  const shareSheetRef = useRef<SheetHandle>(null);
+  const posterAction = useAsyncAction(() => sharePoster(box, features).catch(reportShareFailure));
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Show the QR code full screen"
+        onPress={() => navigation.navigate('BoxQrCode', { boxId: box.id })}
+        style={({ pressed }) => [styles.qrCode, pressed && styles.pressed]}
+      >
+        <BoxQrCode box={box} size={QR_CODE_SIZE} />
+      </Pressable>
+      <BoxLink box={box} />
+      <Column>
+        <Row gap="md">
+          <Button
+            fill
+            variant="secondary"
+            icon={Printer}
+            label="Poster"
+            busy={posterAction.isBusy}
+            onPress={posterAction.run}
+          />
+          <Button fill icon={Share2} label="Share" onPress={() => shareSheetRef.current?.open()} />
+        </Row>
+        <ShareSheet ref={shareSheetRef} box={box} />
+      </Column>
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: {
+    padding: spacing.screenMargin,
+    paddingTop: spacing.md,
+    backgroundColor: colors.background,
+  },
+  qrCode: { alignSelf: 'center' },
+  pressed: { opacity: opacities.pressed },
+}));

@@ -1,0 +1,69 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Chip, ChipGroup, TextButton, TextField, ToggleRow } from '../../../../components';
+import { BOX_LIMITS } from '../../boxValidation';
+import { ScrollTarget, useEditorStyles } from '../EditorLayout';
+import type { FormProps } from '../useBoxEditor';
+
+interface PasswordFieldProps extends FormProps {
+  hasSavedPassword: boolean;
+}
+
+export function PasswordField({
+  form: { password },
+  errors,
+  onChange,
+  hasSavedPassword,
+}: PasswordFieldProps): ReactElement {
+  const styles = useEditorStyles();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const isEnabled = password !== null;
+  const initialPassword = hasSavedPassword ? undefined : '';
+  return (
+    <ScrollTarget field="password" style={styles.setting}>
+      <ToggleRow
+        icon={KeyRound}
+        title="Password"
+        description={
+          isEnabled ? 'People enter it before they write' : 'Anyone with the link can open it'
+        }
+        divider={false}
+        value={isEnabled}
+        onChange={(isOn) => onChange({ password: isOn ? initialPassword : null })}
+      />
+      {isEnabled && (
+        <View style={styles.settingControls}>
+          {password === undefined ? (
+            <ChipGroup>
+              <Chip label="Change password" onPress={() => onChange({ password: '' })} />
+            </ChipGroup>
+          ) : (
+            <TextField
+              autoFocus
+              hideLabel
+              label="Box password"
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              placeholder={`At least ${BOX_LIMITS.minPasswordLength} characters`}
+              returnKeyType="done"
+              secureTextEntry={!isRevealed}
+              hint="Note it down to pass on. It can’t be shown again."
+              value={password}
+              error={errors.password}
+              trailing={
+                <TextButton
+                  label={isRevealed ? 'Hide' : 'Show'}
+                  onPress={() => setIsRevealed(!isRevealed)}
+                />
+              }
+              onChangeText={(text) => onChange({ password: text })}
+            />
+          )}
+        </View>
+      )}
+    </ScrollTarget>
+  );
+}

@@ -1,0 +1,40 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { Icon, Row, Text } from '../../../components';
+import { formatUrl } from '../../../format/urls';
+import { opacities, sizes, spacing } from '../../../theme';
+import type { LinkedBox } from './boxLinks';
+import { copyBoxLink } from './shareBox';
+
+function describeAccess({ hasPassword, emailMode }: LinkedBox): string {
+  const steps = [hasPassword && 'a password', emailMode !== 'off' && 'an email'].filter(Boolean);
+  return steps.length > 0 ? ` · asks for ${steps.join(' and ')}` : '';
+}
+
+/** The link and the typed code. A press copies the link. */
+export function BoxLink({ box }: { box: LinkedBox }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint="Copies the link"
+      onPress={() => copyBoxLink(box)}
+      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+    >
+      <Row gap="sm" justify="center">
+        <Text align="center">{formatUrl(box.url)}</Text>
+        <Icon icon={Copy} color="tint" />
+      </Row>
+      <Text variant="caption" color="textSecondary" align="center">
+        Box code <Text variant="captionStrong">{box.slug}</Text>
+        {describeAccess(box)}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'stretch', gap: spacing.xs, minHeight: sizes.touchTarget },
+  pressed: { opacity: opacities.pressed },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { AppBar, Column, Screen, ScreenBody, Text } from '../../../components';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useBox } from '../../../store/boxes';
+import { lightPalette, spacing } from '../../../theme';
+import { DeletedBoxScreen } from '../DeletedBoxScreen';
+import { BoxLink } from './BoxLink';
+import { hasLink } from './boxLinks';
+import { BoxQrCode } from './BoxQrCode';
+
+/** The QR code at full width, to hold up for others to scan. */
+export function QrCodeScreen({ navigation, route }: StackScreenProps<'BoxQrCode'>): ReactElement {
+  const box = useBox(route.params.boxId);
+  const { width, height } = useSafeAreaFrame();
+  if (!box || !hasLink(box)) return <DeletedBoxScreen />;
+  return (
+    <Screen palette={lightPalette}>
+      <AppBar onClose={navigation.goBack} />
+      <ScreenBody>
+        <Column
+          gap="sm"
+          align="center"
+          justify="center"
+          style={{ flexGrow: 1, paddingBottom: spacing.section }}
+        >
+          <Text role="heading" variant="question" align="center" numberOfLines={3}>
+            {box.question}
+          </Text>
+          <Column accessible role="img" aria-label="QR code for this box">
+            <BoxQrCode box={box} size={Math.min(width, height)} />
+          </Column>
+          <BoxLink box={box} />
+        </Column>
+      </ScreenBody>
+    </Screen>
+  );
+}
