@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AppBar, Column, IconButton, Screen } from '../../components';
+import { AppBar, Column, IconButton, RefreshControl, Screen } from '../../components';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAccount } from '../../store/account';
 import { useBoxes, useCanCreateBox } from '../../store/boxes';

@@ -1,11 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   AppBar,
   Button,
   Footer,
+  RefreshControl,
   Row,
   Screen,
   ScreenBody,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
 
-import { AppBar, Screen, ScreenBody, TextButton } from '../../../components';
+import { AppBar, RefreshControl, Screen, ScreenBody, TextButton } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useBox } from '../../../store/boxes';
 import { usePullToRefresh } from '../../../store/refresh';
