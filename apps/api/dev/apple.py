@@ -80,7 +80,7 @@ class FakeApple:
         }
         identity_token = jwt.encode(
             {name: value for name, value in claims.items() if value is not None},
-            self._signing_key,
+            jwt.Key.load(self._signing_key, "RS256"),
             "RS256",
             headers={"kid": self.signing_key_id},
         )
@@ -121,7 +121,7 @@ class FakeApple:
         try:
             jwt.decode(
                 client_secret,
-                self._client_key.public_key(),
+                jwt.Key.load(self._client_key.public_key(), "ES256"),
                 algorithms=["ES256"],
                 issuer=self._settings.apple_team_id,
                 subject=client_id,

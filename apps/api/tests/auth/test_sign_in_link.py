@@ -141,3 +141,13 @@ def test_sixth_link_for_one_recipient_is_rate_limited(client, mailer):
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
     assert response.headers["Retry-After"] == str(response.json()["retryAfterSeconds"])
     assert len(mailer.sent) == 5
+
+
+def test_signing_in_after_deletion_gives_an_empty_account(client, mailer, factory, owner, headers):
+    factory.create_box(owner)
+    client.delete("/account", headers=headers)
+
+    account = get_account(client, verify_token(client, request_token(client, mailer, owner.email)))
+
+    assert account["id"] != str(owner.id)
+    assert account["usage"]["boxCount"] == 0

@@ -13,6 +13,11 @@ from unsaid.core.server import UVICORN_OPTIONS
 POLL_INTERVAL_SECONDS = 0.01
 
 
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
 def wait_until(predicate, timeout_seconds=30):
     """Poll `predicate` and return its first truthy result."""
     deadline = time.monotonic() + timeout_seconds

@@ -35,7 +35,7 @@ class AppleClient:
         self._client_id = settings.apple_bundle_id
         self._base_url = base_url
         self._key_id = key_id
-        self._private_key = private_key
+        self._private_key = jwt.Key.load(private_key, "ES256")
         self._jwks_client = jwt.PyJWKClient(f"{base_url}/auth/keys", timeout=TIMEOUT_SECONDS)
 
     async def verify_credentials(

@@ -20,13 +20,20 @@ class RateLimiter:
 
     async def count_request(self, limit: RateLimit, *key_parts: str | UUID) -> None:
         """Count one request, or raise rate_limited if the window is full."""
-        retry_after_seconds = await self._store.acquire_slot(self._build_key(key_parts), limit)
+        key = self._build_key("window", key_parts)
+        retry_after_seconds = await self._store.acquire_slot(key, limit)
         if retry_after_seconds is not None:
             raise ApiError(
                 ErrorCode.RATE_LIMITED,
                 f"The limit is {limit.count} requests per {limit.window_seconds} seconds.",
                 retry_after_seconds=_round_up_delay(retry_after_seconds),
             )
+
+    async def check_password_lock(self, *key_parts: str | UUID) -> None:
+        """Raise password_locked during a lock, without counting an attempt."""
+        lock_seconds = await self._store.get_ttl(self._build_key("lock", key_parts))
+        if lock_seconds > 0:
+            raise _build_lock_error(lock_seconds)
 
     @asynccontextmanager
     async def count_password_attempt(
@@ -38,20 +45,21 @@ class RateLimiter:
         next `limit.window_seconds`. An attempt is counted before the block runs and refunded
         unless it fails, so concurrent guesses cannot exceed the limit.
         """
-        key = self._build_key(key_parts)
-        counter_key, lock_key = f"{key}:attempts", f"{key}:lock"
-        if (lock_seconds := await self._store.get_ttl(lock_key)) > 0:
-            raise _build_lock_error(lock_seconds)
-
+        await self.check_password_lock(*key_parts)
+        counter_key = self._build_key("attempts", key_parts)
         attempt_count = await self._store.increment(counter_key, 1, limit.window_seconds)
         has_failed = False
         try:
             if attempt_count > limit.count:
-                raise _build_lock_error(await self._store.get_ttl(counter_key))
+                # Not a lock: the attempts that are still in flight may all be correct.
+                raise ApiError(
+                    ErrorCode.RATE_LIMITED, "Too many concurrent attempts.", retry_after_seconds=1
+                )
             yield limit.count - attempt_count
         except ApiError as error:
             has_failed = _is_wrong_password(error)
             if has_failed and attempt_count == limit.count:
+                lock_key = self._build_key("lock", key_parts)
                 await self._store.increment(lock_key, 1, limit.window_seconds)
                 raise _build_lock_error(limit.window_seconds) from error
             raise
@@ -59,8 +67,8 @@ class RateLimiter:
             if not has_failed:
                 await self._store.increment(counter_key, -1, limit.window_seconds)
 
-    def _build_key(self, key_parts: tuple[str | UUID, ...]) -> str:
-        return self._keyring.compute_hmac(KeyPurpose.RATE_LIMIT, *key_parts)[:16].hex()
+    def _build_key(self, namespace: str, key_parts: tuple[str | UUID, ...]) -> str:
+        return self._keyring.compute_hmac(KeyPurpose.RATE_LIMIT, namespace, *key_parts)[:16].hex()
 
 
 def _is_wrong_password(error: BaseException | None) -> bool:
