@@ -1,40 +1,65 @@
 """The Socket.IO server."""
 
-from collections.abc import AsyncIterator, Sequence
+import logging
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from uuid import UUID
 
+import socketio
 from starlette.types import ASGIApp
 
 from unsaid.core.config import Settings
 from unsaid.core.context import Runtime
+from unsaid.core.periodic import run_periodically
+from unsaid.core.rate_limit_stores import REDIS_TIMEOUT_SECONDS
+from unsaid.core.server import MAX_SOCKET_FRAME_BYTES
+from unsaid.realtime.handlers import SocketHandlers
+from unsaid.realtime.publisher import SocketEventPublisher
 
-
-class SocketEventPublisher:
-    async def publish_new_suggestion(self, box_id: UUID, suggestion_id: UUID) -> None: ...
-
-    async def publish_new_message(
-        self, box_id: UUID, suggestion_id: UUID, message_id: UUID
-    ) -> None: ...
-
-    async def publish_suggestion_update(
-        self, box_id: UUID, suggestion_ids: Sequence[UUID], *, deleted: bool
-    ) -> None: ...
-
-    async def publish_thread_update(
-        self, suggestion_ids: Sequence[UUID], *, deleted: bool
-    ) -> None: ...
-
-    async def disconnect_sessions(self, session_ids: Sequence[UUID]) -> None: ...
+SESSION_CHECK_INTERVAL_SECONDS = 60
 
 
 class RealtimeServer:
     def __init__(self, settings: Settings) -> None:
-        self.events = SocketEventPublisher()
+        self._server = socketio.AsyncServer(
+            async_mode="asgi",
+            client_manager=_create_client_manager(settings.redis_url),
+            # Long polling would need sticky sessions across workers.
+            transports=["websocket"],
+            max_http_buffer_size=MAX_SOCKET_FRAME_BYTES,
+            # No cookie authenticates a socket, so a page on another origin gains nothing.
+            cors_allowed_origins="*",
+            cors_credentials=False,
+            # The default loggers add handlers of their own, which skip the redacting formatter.
+            logger=logging.getLogger("socketio.server"),
+            engineio_logger=logging.getLogger("engineio.server"),
+        )
+        self.events = SocketEventPublisher(self._server)
 
     def wrap_app(self, app: ASGIApp) -> ASGIApp:
-        return app
+        wrapped_app: ASGIApp = socketio.ASGIApp(self._server, other_asgi_app=app)
+        return wrapped_app
 
     @asynccontextmanager
     async def run(self, runtime: Runtime) -> AsyncIterator[None]:
-        yield
+        handlers = SocketHandlers(self._server, runtime)
+        self._server.on("connect", handlers.handle_connect)
+        self._server.on("disconnect", handlers.handle_disconnect)
+        self._server.on("box:join", handlers.join_box)
+        self._server.on("thread:join", handlers.join_thread)
+        async with run_periodically(
+            handlers.disconnect_revoked_sessions, SESSION_CHECK_INTERVAL_SECONDS
+        ):
+            yield
+        await self._server.shutdown()
+
+
+def _create_client_manager(redis_url: str | None) -> socketio.AsyncManager:
+    if redis_url is None:
+        return socketio.AsyncManager()
+    return socketio.AsyncRedisManager(
+        redis_url,
+        redis_options={
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+    )

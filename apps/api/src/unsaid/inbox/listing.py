@@ -1,0 +1,69 @@
+"""Filtered pages and counts of an owner's suggestions, newest activity first."""
+
+from sqlalchemy import func, select
+
+from unsaid.accounts.models import Owner
+from unsaid.core.context import Context
+from unsaid.inbox import schemas
+from unsaid.inbox.ciphers import load_box_ciphers
+from unsaid.inbox.filters import Condition, authorize_scope, build_filter_condition
+from unsaid.inbox.matching import build_excerpt, parse_terms
+from unsaid.inbox.schemas import SuggestionFilters, SuggestionPage, SuggestionQuery
+from unsaid.inbox.search import search_bodies
+from unsaid.inbox.views import build_suggestion_view
+from unsaid.submissions.models import Suggestion
+
+MAX_COUNT = 1000
+
+
+async def list_suggestions(
+    context: Context, owner: Owner, query: SuggestionQuery, after_sequence: int | None = None
+) -> SuggestionPage:
+    await authorize_scope(context, owner, query)
+    condition = build_filter_condition(owner, query)
+    if query.cursor:
+        condition &= Suggestion.activity_sequence < int(query.cursor)
+    if after_sequence:
+        condition &= Suggestion.activity_sequence > after_sequence
+    if terms := parse_terms(query.search):
+        return await _load_search_page(context, condition, terms, query.limit)
+    return await _load_page(context, condition, query.limit)
+
+
+async def count_suggestions(context: Context, owner: Owner, filters: SuggestionFilters) -> int:
+    """Count up to `MAX_COUNT`, so that the cost does not grow with the inbox."""
+    await authorize_scope(context, owner, filters)
+    rows = select(1).where(build_filter_condition(owner, filters)).limit(MAX_COUNT).subquery()
+    return (await context.session.execute(select(func.count()).select_from(rows))).scalar_one()
+
+
+async def _load_page(context: Context, condition: Condition, limit: int) -> SuggestionPage:
+    # The extra row shows whether a next page exists.
+    items = await _load_suggestions(context, condition, limit + 1)
+    next_cursor = str(items[limit - 1].activity_sequence) if len(items) > limit else None
+    return SuggestionPage(items=items[:limit], next_cursor=next_cursor)
+
+
+async def _load_search_page(
+    context: Context, condition: Condition, terms: list[str], limit: int
+) -> SuggestionPage:
+    result = await search_bodies(context, condition, terms, limit)
+    items = await _load_suggestions(context, Suggestion.id.in_(result.suggestion_ids), limit)
+    for item in items:
+        item.search_excerpt = build_excerpt(item.body or "", terms)
+    next_cursor = None if result.last_sequence is None else str(result.last_sequence)
+    return SuggestionPage(items=items, next_cursor=next_cursor)
+
+
+async def _load_suggestions(
+    context: Context, condition: Condition, limit: int
+) -> list[schemas.Suggestion]:
+    query = (
+        select(Suggestion)
+        .where(condition)
+        .order_by(Suggestion.activity_sequence.desc())
+        .limit(limit)
+    )
+    rows = (await context.session.scalars(query)).all()
+    ciphers = await load_box_ciphers(context, {row.box_id for row in rows})
+    return [build_suggestion_view(ciphers[row.box_id], row) for row in rows]
