@@ -78,8 +78,10 @@ async def count_by_weekday_and_hour(
     context: Context, condition: Condition, time_zone: str
 ) -> list[list[int]]:
     hours = _select_hourly_counts(condition, time_zone)
-    cell = [cast(extract(field, hours.c.local_time), Integer) for field in ("isodow", "hour")]
-    rows = await context.session.execute(select(*cell, func.sum(hours.c.row_count)).group_by(*cell))
+    weekday_column = cast(extract("isodow", hours.c.local_time), Integer)
+    hour_column = cast(extract("hour", hours.c.local_time), Integer)
+    query = select(weekday_column, hour_column, func.sum(hours.c.row_count))
+    rows = await context.session.execute(query.group_by(weekday_column, hour_column))
     heatmap = [[0] * HOURS_PER_DAY for _ in range(DAYS_PER_WEEK)]
     for iso_weekday, hour, count in rows:
         heatmap[iso_weekday - 1][hour] = int(count)
