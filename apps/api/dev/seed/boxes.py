@@ -1,31 +1,26 @@
 """Builds the box and channel rows of a sample box."""
 
-import secrets
 from collections import Counter
 from datetime import datetime, timedelta
 from io import BytesIO
 from random import Random
 from uuid import UUID, uuid4
 
-from argon2 import PasswordHasher
 from PIL import Image, ImageDraw
 
 from dev.seed.samples import SampleBox
-from unsaid.boxes.models import Box, ChannelKind, ShareChannel
+from unsaid.boxes.channels import build_default_channels
+from unsaid.boxes.logo_encoding import encode_logo
+from unsaid.boxes.models import Box, ShareChannel
+from unsaid.boxes.passwords import hash_password
 from unsaid.core.encryption import Keyring
 
 LOGO_SIZE = 256
-CHANNEL_LABELS = {
-    ChannelKind.QR_CODE: "QR code",
-    ChannelKind.WHATSAPP: "WhatsApp",
-    ChannelKind.EMAIL: "Email",
-    ChannelKind.COPIED_LINK: "Copied link",
-}
 # The relative number of submissions through each default channel.
 CHANNEL_WEIGHTS = (9, 5, 4, 2)
 
 
-def build_box(keyring: Keyring, owner_id: UUID, sample: SampleBox, now: datetime) -> Box:
+async def build_box(keyring: Keyring, owner_id: UUID, sample: SampleBox, now: datetime) -> Box:
     box_id = uuid4()
     created_at = now - timedelta(days=sample.age_days)
     box = Box(
@@ -37,7 +32,7 @@ def build_box(keyring: Keyring, owner_id: UUID, sample: SampleBox, now: datetime
         **sample.model_dump(include=set(Box.__table__.columns.keys())),
     )
     if sample.password:
-        box.password_hash = PasswordHasher().hash(sample.password)
+        box.password_hash = await hash_password(sample.password)
     if sample.expired:
         box.expires_at = now - timedelta(days=sample.closed_days_ago)
     if sample.logo_letter:
@@ -49,14 +44,12 @@ def build_box(keyring: Keyring, owner_id: UUID, sample: SampleBox, now: datetime
 def build_channels(box: Box) -> list[ShareChannel]:
     """Return the default channels, with submit counts that add up to `box.submission_count`."""
     random = Random(box.slug)
-    channels = [
-        ShareChannel(box_id=box.id, kind=kind, label=label, token=secrets.token_hex(3))
-        for kind, label in CHANNEL_LABELS.items()
-    ]
+    channels = build_default_channels()
     submit_counts = Counter(random.choices(channels, CHANNEL_WEIGHTS, k=box.submission_count))
-    for channel, submit_count in submit_counts.items():
-        channel.submit_count = submit_count
-        channel.open_count = round(submit_count * random.uniform(2, 4))
+    for channel in channels:
+        channel.box_id = box.id
+        channel.submit_count = submit_counts[channel]
+        channel.open_count = round(channel.submit_count * random.uniform(2, 4))
     return channels
 
 
@@ -66,4 +59,4 @@ def _draw_logo(letter: str, color: str | None) -> bytes:
     ImageDraw.Draw(image).text(center, letter, color, anchor="mm", font_size=160, stroke_width=5)
     output = BytesIO()
     image.save(output, "PNG")
-    return output.getvalue()
+    return encode_logo(output)

@@ -56,7 +56,7 @@ async def _insert_box(
     context: Context, owner: Owner, sample: SampleBox, now: datetime
 ) -> list[Thread]:
     """Insert the box, and return its threads for the caller to insert."""
-    box = build_box(context.keyring, owner.id, sample, now)
+    box = await build_box(context.keyring, owner.id, sample, now)
     threads = build_threads(context.keyring, box, sample, now)
     box.submission_count = len(threads)
     box.counted_month = format_month(now)

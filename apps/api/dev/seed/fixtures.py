@@ -3,6 +3,7 @@
 from fastapi import APIRouter
 
 from dev.seed.samples import load_sample_boxes, load_sample_owners
+from unsaid.boxes.views import build_box_url
 from unsaid.core.dependencies import RequestContext
 from unsaid.core.schemas import Schema
 
@@ -47,7 +48,7 @@ def get_fixtures(context: RequestContext) -> Fixtures:
             BoxFixture(
                 question=box.question,
                 slug=box.slug,
-                url=f"{context.settings.public_url}/b/{box.slug}",
+                url=build_box_url(context.settings, box.slug),
                 description=box.summary,
                 password=box.password,
             )

@@ -2,6 +2,9 @@
 
 const EMAIL_PATTERN = /[^\s@]@[^\s@]+\.[^\s@]/;
 const PHONE_PATTERN = /(?:\d[ ().-]{0,2}){8}\d/;
+const DOUBLE_SUBMIT_INTERVAL_MS = 3000;
+
+let isSubmitting = false;
 
 function enhanceTextArea(textArea) {
   const field = textArea.closest('.field');
@@ -21,12 +24,18 @@ function enhanceTextArea(textArea) {
   updateHints();
 }
 
-function confirmBeforeLeaving(textArea) {
-  let isSubmitting = false;
-  document.addEventListener('submit', () => (isSubmitting = true));
-  window.addEventListener('beforeunload', (event) => {
-    if (!isSubmitting && textArea.value.trim()) event.preventDefault();
-  });
+// A second request would cancel or spend the email code of the first.
+function ignoreDoubleSubmit(event) {
+  if (isSubmitting) {
+    event.preventDefault();
+    return;
+  }
+  isSubmitting = true;
+  setTimeout(() => (isSubmitting = false), DOUBLE_SUBMIT_INTERVAL_MS);
+}
+
+function confirmUnsentText(event) {
+  if (!isSubmitting && document.querySelector('[name=body]')?.value.trim()) event.preventDefault();
 }
 
 function enhanceCodeInput(input) {
@@ -68,8 +77,9 @@ function enhanceAppLink(link) {
   link.hidden = !window.location.hash;
 }
 
+document.addEventListener('submit', ignoreDoubleSubmit);
+window.addEventListener('beforeunload', confirmUnsentText);
 document.querySelectorAll('[data-max-length]').forEach(enhanceTextArea);
-document.querySelectorAll('[data-max-length]').forEach(confirmBeforeLeaving);
 document.querySelectorAll('[data-digit-count]').forEach(enhanceCodeInput);
 document.querySelectorAll('[data-copy-source]').forEach(enhanceCopyButton);
 document.querySelectorAll('[data-countdown-seconds]').forEach(startCountdown);

@@ -5,7 +5,8 @@
 {% block step %}
   {{ forms.render_hidden_fields("email", "attempt_id") }}
   {% call render_step_heading("Enter the 6-digit code") %}
-    We sent it to your {{ form.email.rpartition("@")[2] | trim | lower }} address. It works for 10 minutes.
+    We sent {{ "a new one" if form.action == "resend_code" and not error else "it" }} to your
+    {{ form.email.rpartition("@")[2] | trim | lower }} address. It works for 10 minutes.
   {% endcall %}
   <div class="stack-tight">
     <div class="code-field">
@@ -18,7 +19,7 @@
   <div class="stack-tight">
     {{ forms.render_submit_button("verify_code", "Continue") }}
     <div class="button-row">
-      {{ forms.render_submit_button("request_code", "Send a new code", "text-button") }}
+      {{ forms.render_submit_button("resend_code", "Send a new code", "text-button") }}
       {{ forms.render_submit_button("change_email", "Use another address", "text-button") }}
     </div>
   </div>

@@ -5,8 +5,8 @@
 {% block step %}
   <div class="lock-notice stack-tight">
     {{ render_icon("key-round") }}
-    <p class="display" role="timer" data-countdown-seconds="{{ retry_after_seconds }}">
-      {{- (retry_after_seconds / 60) | round(method="ceil") | int }} min
+    <p class="display" role="timer" data-countdown-seconds="{{ error.retry_after_seconds }}">
+      {{- (error.retry_after_seconds / 60) | round(method="ceil") | int }} min
     </p>
     <h2 class="title">Too many wrong passwords</h2>
     <p class="secondary">

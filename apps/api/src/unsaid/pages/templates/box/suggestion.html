@@ -4,7 +4,7 @@
 
 {% block draft %}
   {% if box.categories %}
-    <div class="field stack-tight">
+    <div class="field">
       <fieldset>
         <legend class="label">Category</legend>
         <span class="caption field-hint">Optional</span>
@@ -18,12 +18,14 @@
           <label class="caption field-hint chip-clear"><input type="radio" name="category" value="">Clear</label>
         </div>
       </fieldset>
-      {{ forms.render_field_error("category") }}
     </div>
   {% endif %}
+  {{ forms.render_field_error("category") }}
   {{ forms.render_text_area("body", "Your suggestion", "Say what is on your mind", 7, max_body_length) }}
   {% if box.identity_mode == "optional_name" %}
     {{ forms.render_input("display_name", "Your name", "Optional", value=form.display_name, placeholder="Leave empty to stay anonymous", dir="auto") }}
+  {% elif "display_name" in field_messages %}
+    <p class="caption field-error" role="alert">This box no longer takes names. Send it again without yours.</p>
   {% endif %}
 {% endblock %}
 

@@ -23,7 +23,7 @@
 
 {% block logo %}
   {% if box.logo_url %}
-    <img class="box-logo" src="{{ box.logo_url }}" alt="">
+    <img class="box-logo" src="{{ box.logo_url.removeprefix(public_url) }}" alt="">
   {% elif show_product_name %}
     {% include "partials/wordmark.html" %}
   {% endif %}

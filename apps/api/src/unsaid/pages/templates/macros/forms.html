@@ -1,4 +1,4 @@
-{# Import with context: the macros read `form` and `errors`. #}
+{# Import with context: the macros read `form` and `field_messages`. #}
 
 {% macro render_hidden_fields() %}
   {% for name in varargs if form[name] %}
@@ -8,12 +8,12 @@
 
 {% macro render_control_attributes(name) -%}
   id="{{ name }}" name="{{ name }}"
-  {%- if name in errors %} aria-invalid="true" aria-describedby="{{ name }}-error" autofocus{% endif %}
+  {%- if name in field_messages %} aria-invalid="true" aria-describedby="{{ name }}-error" autofocus{% endif %}
 {%- endmacro %}
 
 {% macro render_field_error(name) %}
-  {% if name in errors %}
-    <p class="caption field-error" id="{{ name }}-error" role="alert">{{ errors[name] }}</p>
+  {% if name in field_messages %}
+    <p class="caption field-error" id="{{ name }}-error" role="alert">{{ field_messages[name] }}</p>
   {% endif %}
 {% endmacro %}
 

@@ -1,6 +1,6 @@
-{% if alert %}
+{% if notice %}
   <div class="card alert" role="alert">
-    <strong>{{ alert.title }}</strong>
-    <p class="secondary">{{ alert.detail }}</p>
+    <strong>{{ notice.title }}</strong>
+    <p class="secondary">{{ notice.detail }}</p>
   </div>
 {% endif %}

@@ -41,8 +41,9 @@
 
     <form class="thread-form stack-tight" method="post" action="/replies#latest" autocomplete="off" novalidate>
       {% include "partials/alert.html" %}
-      {{ forms.render_hidden_fields("reply_token", "message_id") }}
-      {{ forms.render_text_area("body", "Follow up", "Add something, or answer a reply", 3, max_body_length) }}
+      {{ forms.render_hidden_fields("reply_token") }}
+      <input type="hidden" name="message_id" value="{{ generate_message_id() }}">
+      {{ forms.render_text_area("body", "Follow up", "Add something, or answer a reply", 3, max_message_length) }}
       {{ forms.render_submit_button("follow_up", "Send follow-up") }}
       <button class="text-button" name="action" value="open">{{ render_icon("refresh-cw") }}Check for new replies</button>
     </form>
