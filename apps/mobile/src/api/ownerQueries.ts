@@ -12,7 +12,7 @@ export async function fetchThread(
   signal: AbortSignal,
 ): Promise<SuggestionThread | null> {
   try {
-    const { data } = await getSuggestion({ path: { suggestionId }, signal });
+    const { data } = await getSuggestion({ path: { id: suggestionId }, signal });
     return data;
   } catch (error) {
     if (hasErrorCode(error, 'not_found')) {

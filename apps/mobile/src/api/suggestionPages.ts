@@ -1,3 +1,4 @@
+import { hasErrorCode } from './errors';
 import { listSuggestions, type ListSuggestionsData, type Suggestion } from './generated';
 
 export const PAGE_SIZE = 50;
@@ -21,8 +22,19 @@ async function fetchPage(
   cursor: string | null,
   signal: AbortSignal,
 ): Promise<SuggestionPage> {
-  const { data } = await listSuggestions({ query: { ...query, cursor, limit: PAGE_SIZE }, signal });
-  return data;
+  try {
+    const response = await listSuggestions({
+      query: { ...query, cursor, limit: PAGE_SIZE },
+      signal,
+    });
+    return response.data;
+  } catch (error) {
+    // `query.boxId` was deleted on another device. The rest of the refresh must still succeed.
+    if (hasErrorCode(error, 'not_found')) {
+      return { items: [], nextCursor: null };
+    }
+    throw error;
+  }
 }
 
 /** Skips empty pages, which a search returns for each scanned batch without a match. */

@@ -23,7 +23,10 @@ export function omitKeys<Value>(
 }
 
 /** Like a spread, except that an `undefined` value means "unchanged", as it does in a PATCH. */
-export function applyPatch<Target extends object>(target: Target, patch: Partial<Target>): Target {
+export function applyPatch<Target extends object>(
+  target: Target,
+  patch: Partial<NoInfer<Target>>,
+): Target {
   const entries = Object.entries(patch).filter(([, value]) => value !== undefined);
   return { ...target, ...Object.fromEntries(entries) };
 }

@@ -19,22 +19,22 @@ export async function sendWrite(write: Write): Promise<OwnerDataUpdate> {
       return (data) => upsertBox(data, box);
     }
     case 'updateBox': {
-      const path = { boxId: write.boxId };
+      const path = { id: write.boxId };
       const { data: box } = await api.updateBox({ path, body: write.fields });
       return (data) => upsertBox(data, box);
     }
     case 'deleteBox':
-      await api.deleteBox({ path: { boxId: write.boxId } });
+      await api.deleteBox({ path: { id: write.boxId } });
       return applyPrediction;
     case 'createChannel': {
       const { data: channel } = await api.createChannel({
-        path: { boxId: write.boxId },
+        path: { id: write.boxId },
         body: { id: write.channelId, label: write.label },
       });
       return (data) => upsertChannel(data, write.boxId, channel);
     }
     case 'deleteChannel':
-      await api.deleteChannel({ path: { boxId: write.boxId, channelId: write.channelId } });
+      await api.deleteChannel({ path: { id: write.boxId, channelId: write.channelId } });
       return applyPrediction;
     case 'updateSuggestions':
       await api.updateSuggestions({ body: { ids: write.ids, ...write.changes } });
@@ -44,7 +44,7 @@ export async function sendWrite(write: Write): Promise<OwnerDataUpdate> {
       return applyPrediction;
     case 'sendReply': {
       const { data: message } = await api.sendReply({
-        path: { suggestionId: write.suggestionId },
+        path: { id: write.suggestionId },
         body: { id: write.message.id, body: write.message.body },
       });
       return (data) => addReply(data, write.suggestionId, message);

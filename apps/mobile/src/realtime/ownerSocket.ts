@@ -43,8 +43,13 @@ export function openOwnerSocket(options: OwnerSocketOptions): OwnerSocket {
     joinedBoxIds.clear();
     joinNewBoxes();
   });
+  // The server refuses or disconnects a revoked session. The refetch gets the 401 that signs out.
+  socket.on('connect_error', (error) => {
+    if (error.message === 'unauthorized') {
+      onChange();
+    }
+  });
   socket.on('disconnect', (reason) => {
-    // The server disconnects a revoked session. The refetch then gets the 401 that signs out.
     if (reason === 'io server disconnect') {
       onChange();
     }

@@ -51,7 +51,7 @@ export function createBox(
 export function updateBox(boxId: string, input: BoxInput): Promise<WriteOutcome> {
   const { password } = input;
   if (typeof password === 'string') {
-    return saveUnqueued(() => api.updateBox({ path: { boxId }, body: input }));
+    return saveUnqueued(() => api.updateBox({ path: { id: boxId }, body: input }));
   }
   return submitWrite({ type: 'updateBox', boxId, fields: { ...input, password } });
 }
@@ -72,12 +72,14 @@ export function deleteChannel(boxId: string, channelId: string): void {
 
 export async function uploadLogo(boxId: string, image: PickedImage): Promise<void> {
   const body = { file: image.formDataPart };
-  await saveUnqueued(() => api.uploadLogo({ path: { boxId }, body, timeout: UPLOAD_TIMEOUT_MS }));
+  await saveUnqueued(() =>
+    api.uploadLogo({ path: { id: boxId }, body, timeout: UPLOAD_TIMEOUT_MS }),
+  );
 }
 
 export function deleteLogo(boxId: string): Promise<void> {
   return sendUnqueued(async () => {
-    await api.deleteLogo({ path: { boxId } });
+    await api.deleteLogo({ path: { id: boxId } });
     return (data) => removeLogo(data, boxId);
   });
 }

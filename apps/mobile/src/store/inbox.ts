@@ -9,7 +9,7 @@ import { isOffline, useIsOffline } from './connectivity';
 import type { InboxFilters } from './inboxFilters';
 import { type InboxList, mergeNextPage, selectRows, toListQuery } from './inboxList';
 import { useInboxStore } from './inboxState';
-import { useOptimisticData } from './optimisticData';
+import { getOptimisticData, useOptimisticData } from './optimisticData';
 import { getLoadStatus, type LoadStatus, refreshOwnerData, useRefreshStore } from './refresh';
 
 export const MAX_SEARCH_LENGTH = 100;
@@ -58,6 +58,13 @@ export function useInboxSearch(): string {
 export function setInboxFilters(filters: InboxFilters): void {
   if (!shallow(filters, useInboxStore.getState().filters)) {
     restartList({ filters });
+  }
+}
+
+export function clearDeletedBoxFilter(): void {
+  const { boxId, ...otherFilters } = useInboxStore.getState().filters;
+  if (boxId !== undefined && !getOptimisticData().boxes.some((box) => box.id === boxId)) {
+    setInboxFilters(otherFilters);
   }
 }
 

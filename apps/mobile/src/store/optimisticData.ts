@@ -24,7 +24,7 @@ export function useOptimisticData<Value>(select: (data: OwnerData) => Value): Va
   return useSyncExternalStore(subscribeToOptimisticData, () => select(getOptimisticData()));
 }
 
-function subscribeToOptimisticData(listener: () => void): Unsubscribe {
+export function subscribeToOptimisticData(listener: () => void): Unsubscribe {
   const unsubscribeFromCache = useCacheStore.subscribe(listener);
   const unsubscribeFromQueue = useWriteQueueStore.subscribe(listener);
   return () => {

@@ -24,7 +24,7 @@ function getStorageKey(ownerId: string, name: string): string {
   return `unsaid.owner.${ownerId}.${name}`;
 }
 
-function reportStorageError(error: unknown): void {
+export function reportStorageError(error: unknown): void {
   getServices().crashReporter.recordError(error);
   showToast({ message: 'We couldn’t save to this phone. Check that it has free space.' });
 }

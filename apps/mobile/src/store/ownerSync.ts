@@ -3,6 +3,8 @@ import { openOwnerSocket } from '../realtime/ownerSocket';
 import { getServices, type Unsubscribe } from '../services';
 import { createTimeZoneReporter } from './account';
 import { commitMutation, useCacheStore } from './cache';
+import { clearDeletedBoxFilter } from './inbox';
+import { subscribeToOptimisticData } from './optimisticData';
 import { cancelRefresh, refreshOwnerData, scheduleRefresh } from './refresh';
 import { subscribeToRefreshTriggers } from './refreshTriggers';
 import { startWriteQueue, useWriteQueueStore } from './writeQueue';
@@ -23,6 +25,7 @@ export function startOwnerSync(sessionToken: string): Unsubscribe {
     cancelRefresh,
     startWriteQueue(),
     useCacheStore.subscribe(socket.joinNewBoxes),
+    subscribeToOptimisticData(clearDeletedBoxFilter),
     // Writes have effects that only the server computes, such as usage and capped counts.
     useWriteQueueStore.subscribe(({ writes }) => {
       if (writes.length === 0) {
