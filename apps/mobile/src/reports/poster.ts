@@ -1,6 +1,6 @@
 import { toString as renderQrCode } from 'qrcode';
 
-import type { Box, PlanFeature } from '../api/generated';
+import type { Box } from '../api/generated';
 import { countCharacters } from '../format/text';
 import { formatUrl } from '../format/urls';
 import { createBoxPalette, lightPalette } from '../theme';
@@ -14,8 +14,7 @@ type PosterBox = Pick<
 
 interface PosterOptions {
   box: PosterBox;
-  /** The plan's features, which decide on branding and white-label. */
-  features: PlanFeature[];
+  whiteLabel: boolean;
   qrCodeUrl: string;
 }
 
@@ -85,9 +84,8 @@ function describeAccess(box: PosterBox): string {
 }
 
 /** Returns the HTML of a one-page A4 poster. */
-export async function renderPoster({ box, features, qrCodeUrl }: PosterOptions): Promise<string> {
-  const hasBranding = features.includes('branding');
-  const headerColors = createBoxPalette(hasBranding ? box.brandColor : null);
+export async function renderPoster({ box, whiteLabel, qrCodeUrl }: PosterOptions): Promise<string> {
+  const headerColors = createBoxPalette(box.brandColor);
   const qrCodeSvg = await renderQrCode(qrCodeUrl, {
     type: 'svg',
     color: { dark: lightPalette.text },
@@ -95,7 +93,7 @@ export async function renderPoster({ box, features, qrCodeUrl }: PosterOptions):
   const body = html`
     <main>
       <header style="background: ${headerColors.background}; color: ${headerColors.text}">
-        ${hasBranding && box.logoUrl !== null && html`<img src="${box.logoUrl}" alt="" />`}
+        ${box.logoUrl !== null && html`<img src="${box.logoUrl}" alt="" />`}
         <h1 dir="auto" style="font-size: ${getQuestionFontSizePt(box.question)}pt">
           ${box.question}
         </h1>
@@ -105,7 +103,7 @@ export async function renderPoster({ box, features, qrCodeUrl }: PosterOptions):
       <p class="heading link">${formatUrl(box.url)}</p>
       <footer>
         <p class="secondary">${describeAccess(box)}</p>
-        ${!features.includes('white_label') && APP_LOGO}
+        ${!whiteLabel && APP_LOGO}
       </footer>
     </main>
   `;

@@ -8,13 +8,13 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { type OwnerBox, updateBox, useBox } from '../../store/boxes';
 import { createStyles, spacing } from '../../theme';
 import { OfflineBanner } from '../shared/OfflineBanner';
+import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
 import { validateBoxInput } from './boxValidation';
 import { DeletedBoxScreen } from './DeletedBoxScreen';
 import { ListEntryField } from './ListEntryField';
 import { mergePhrases } from './listInput';
 import { RemovableChips } from './RemovableChips';
 import { useOpenInbox } from './useOpenInbox';
-import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 export function BlockedWordsScreen({
   navigation,
@@ -49,7 +49,7 @@ function BlockedWordsForm({ box }: { box: OwnerBox }): ReactElement {
   const styles = useStyles();
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
-  useUnsavedChangesGuard(text.trim() !== '');
+  useLeaveConfirmation(text.trim() !== '');
 
   /** Resolves to whether `blockedWords` was saved or queued. */
   async function saveWords(blockedWords: string[]): Promise<boolean> {
@@ -61,6 +61,7 @@ function BlockedWordsForm({ box }: { box: OwnerBox }): ReactElement {
   }
 
   async function addWords(enteredText: string): Promise<void> {
+    if (enteredText.trim() === '') return;
     // Cleared before the request, so that the next word can be typed at once.
     setText('');
     const isSaved = await saveWords(mergePhrases({ items: box.blockedWords, text: enteredText }));

@@ -60,7 +60,7 @@ export function BoxesScreen({ navigation }: TabScreenProps<'Boxes'>): ReactEleme
                 <UsageMeter account={account} />
               </View>
             )}
-            <UsageNotice variant="card" />
+            <UsageNotice />
             {rejectedEdits.map((edit) => (
               <RejectedEditNotice key={edit.boxId} edit={edit} />
             ))}

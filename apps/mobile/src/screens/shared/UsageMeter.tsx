@@ -12,9 +12,9 @@ const BAR_COLORS: Record<UsageLevel, ColorName> = {
   reached: 'danger',
 };
 
-/** This month's suggestion count against the plan's limit. An unlimited plan has no bar. */
+/** This month's suggestion count against the plan's limit. */
 export function UsageMeter({ account }: { account: Account }): ReactElement {
-  const { submissionCount, level } = account.usage;
+  const { submissionCount } = account.usage;
   const limit = account.limits.monthlySubmissions;
   return (
     <Column gap="sm">
@@ -27,13 +27,23 @@ export function UsageMeter({ account }: { account: Account }): ReactElement {
           {PLAN_NAMES[account.plan]}
         </Text>
       </Row>
-      {limit !== null && (
-        <ProgressBar
-          label="Monthly limit used"
-          fraction={submissionCount / limit}
-          color={BAR_COLORS[level]}
-        />
-      )}
+      <UsageBar account={account} />
     </Column>
+  );
+}
+
+/** Renders nothing on an unlimited plan. */
+export function UsageBar({
+  account: { usage, limits },
+}: {
+  account: Account;
+}): ReactElement | null {
+  if (limits.monthlySubmissions === null) return null;
+  return (
+    <ProgressBar
+      label="Monthly limit used"
+      fraction={usage.submissionCount / limits.monthlySubmissions}
+      color={BAR_COLORS[usage.level]}
+    />
   );
 }

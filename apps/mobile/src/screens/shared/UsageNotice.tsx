@@ -25,39 +25,45 @@ function describeUsage({ usage, limits }: Account): { title: string; description
   };
 }
 
-interface UsageNoticeProps {
-  /** A `banner` spans the screen's width. A `card` sits inside the screen margins. */
-  variant: 'card' | 'banner';
+interface UsageWarning {
+  isLimitReached: boolean;
+  title: string;
+  description: string;
+  action: { label: string; onPress: () => void };
 }
 
-/** Renders nothing below 80% of the monthly limit. */
-export function UsageNotice({ variant }: UsageNoticeProps): ReactElement | null {
+/** Returns null below 80% of the monthly limit. */
+function useUsageWarning(): UsageWarning | null {
   const navigation = useRootNavigation();
   const account = useAccount();
   if (!account || account.usage.level === 'ok') return null;
-
-  const isLimitReached = account.usage.level === 'reached';
-  const { title, description } = describeUsage(account);
-  const action = {
-    label: 'See plans',
-    onPress: () => navigation.navigate('Plans', { reason: 'monthlyLimit' }),
+  return {
+    ...describeUsage(account),
+    isLimitReached: account.usage.level === 'reached',
+    action: {
+      label: 'See plans',
+      onPress: () => navigation.navigate('Plans', { reason: 'monthlyLimit' }),
+    },
   };
-  if (variant === 'banner') {
-    return (
-      <Banner
-        icon={Gauge}
-        iconColor={isLimitReached ? 'danger' : 'warning'}
-        title={title}
-        description={description}
-        action={action}
-      />
-    );
-  }
+}
+
+/** The monthly limit warning as a card, inside the screen margins. */
+export function UsageNotice(): ReactElement | null {
+  const warning = useUsageWarning();
+  if (!warning) return null;
   return (
     <Card variant="outlined">
-      <Text variant="title">{title}</Text>
-      <Text color="textSecondary">{description}</Text>
-      <Button variant={isLimitReached ? 'primary' : 'secondary'} {...action} />
+      <Text variant="title">{warning.title}</Text>
+      <Text color="textSecondary">{warning.description}</Text>
+      <Button variant={warning.isLimitReached ? 'primary' : 'secondary'} {...warning.action} />
     </Card>
   );
+}
+
+/** The monthly limit warning in compact form, across the screen's width. */
+export function UsageBanner(): ReactElement | null {
+  const warning = useUsageWarning();
+  if (!warning) return null;
+  const { isLimitReached, ...bannerProps } = warning;
+  return <Banner icon={Gauge} iconColor={isLimitReached ? 'danger' : 'warning'} {...bannerProps} />;
 }

@@ -14,7 +14,7 @@ import {
   Text,
 } from '../../../components';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
-import { useAccount } from '../../../store/account';
+import { useHasFeature } from '../../../store/account';
 import type { OwnerBox } from '../../../store/boxes';
 import { createStyles, opacities, spacing } from '../../../theme';
 import { useAsyncAction } from '../../shared/useAsyncAction';
@@ -85,9 +85,9 @@ function LinkPlaceholder({
 function SharingControls({ box }: { box: LinkedBox }): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const features = useAccount()?.limits.features ?? [];
+  const whiteLabel = useHasFeature('white_label');
   const shareSheetRef = useRef<SheetHandle>(null);
-  const posterAction = useAsyncAction(() => sharePoster(box, features).catch(reportShareFailure));
+  const posterAction = useAsyncAction(() => sharePoster(box, whiteLabel).catch(reportShareFailure));
   return (
     <>
       <Pressable

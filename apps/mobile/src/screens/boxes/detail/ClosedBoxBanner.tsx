@@ -7,7 +7,7 @@ import { formatDateTime } from '../../../format/dates';
 import { formatQuantity } from '../../../format/numbers';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import type { OwnerBox } from '../../../store/boxes';
-import { UsageNotice } from '../../shared/UsageNotice';
+import { UsageBanner } from '../../shared/UsageNotice';
 import type { EditorField } from '../editor/boxFormErrors';
 
 /** Names the limit that closed `box`, if any, and leads to the setting that reopens it. */
@@ -39,5 +39,5 @@ export function ClosedBoxBanner({ box }: { box: OwnerBox }): ReactElement | null
       />
     );
   }
-  return effectiveState === 'over_quota' ? <UsageNotice variant="banner" /> : null;
+  return effectiveState === 'over_quota' ? <UsageBanner /> : null;
 }

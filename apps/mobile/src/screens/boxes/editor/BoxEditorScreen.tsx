@@ -6,7 +6,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { getServices } from '../../../services';
 import { useBox } from '../../../store/boxes';
 import { OfflineBanner } from '../../shared/OfflineBanner';
-import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
+import { useLeaveConfirmation } from '../../shared/useLeaveConfirmation';
 import { findFirstInvalidField } from './boxFormErrors';
 import { EditorFooter } from './EditorFooter';
 import { EditorLayout } from './EditorLayout';
@@ -29,8 +29,8 @@ export function BoxEditorScreen({
   const [scrollRequest, setScrollRequest] = useState({ field: route.params.initialField });
   const [isSaved, setIsSaved] = useState(false);
 
-  useUnsavedChangesGuard(hasUnsavedChanges && !isSaved);
-  // Runs after the render that disables the guard, which would otherwise block this navigation.
+  useLeaveConfirmation(hasUnsavedChanges && !isSaved);
+  // Runs after the render that disables the leave confirmation, which would block it.
   useEffect(() => {
     if (isSaved) navigation.popTo('BoxDetail', { boxId });
   }, [isSaved, navigation, boxId]);

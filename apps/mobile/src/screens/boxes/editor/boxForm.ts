@@ -81,7 +81,7 @@ function toBoxInput(form: BoxForm, features: PlanFeature[]): BoxInput {
     description: normalizeText(form.description),
     categories: mergePhrases(form.categories),
     identityMode: form.identityMode,
-    password: form.password,
+    password: form.password && form.password.trim(),
     emailMode: form.emailMode,
     allowedDomains: form.emailMode === 'domains' ? mergeDomains(form.allowedDomains) : undefined,
     maxSubmissions: parseMaxSubmissions(form.maxSubmissions),

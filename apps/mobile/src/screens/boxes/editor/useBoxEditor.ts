@@ -72,7 +72,8 @@ export function useBoxEditor(params: BoxRouteParams['BoxEditor']): BoxEditor {
     if (findFirstInvalidField(inputErrors)) return inputErrors;
 
     try {
-      await (box ? updateBox(boxId, input) : createBox(boxId, newBoxInput));
+      if (!box) await createBox(boxId, newBoxInput);
+      else if (Object.keys(input).length > 0) await updateBox(boxId, input);
     } catch (error) {
       return getServerErrors(toApiError(error));
     }

@@ -1,4 +1,3 @@
-import type { PlanFeature } from '../../../api/generated';
 import { renderPoster } from '../../../reports/poster';
 import { sharePdf, shareTemporaryFile } from '../../../reports/shareFile';
 import { getServices, type ShareTarget } from '../../../services';
@@ -23,8 +22,8 @@ export async function shareQrCodeImage(box: LinkedBox, base64: string): Promise<
   await shareTemporaryFile(file);
 }
 
-export async function sharePoster(box: LinkedBox, features: PlanFeature[]): Promise<void> {
-  const html = await renderPoster({ box, features, qrCodeUrl: getChannelUrl(box, 'qr_code') });
+export async function sharePoster(box: LinkedBox, whiteLabel: boolean): Promise<void> {
+  const html = await renderPoster({ box, whiteLabel, qrCodeUrl: getChannelUrl(box, 'qr_code') });
   await sharePdf(`poster-${box.slug}.pdf`, html);
 }
 
