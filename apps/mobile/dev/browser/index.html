@@ -13,10 +13,10 @@
       <main class="frame-page">
         <header>
           <img src="/favicon.svg" alt="" width="72" height="72" />
-          <h1>Hear what goes unsaid.</h1>
+          <h1>Try Unsaid in two taps.</h1>
           <p>
-            This is the Unsaid phone app, running in your browser. The bar above it has test logins,
-            sample boxes and the mailbox.
+            This is the phone app, running in your browser. Choose Test logins, then Pro, to see a
+            full inbox. Or open a box from Samples and send a suggestion.
           </p>
         </header>
         <iframe title="Unsaid app" allow="clipboard-read; clipboard-write"></iframe>
