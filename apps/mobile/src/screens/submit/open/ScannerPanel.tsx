@@ -1,0 +1,161 @@
+import { useIsFocused } from '@react-navigation/native';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { type ReactElement, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import {
+  Card,
+  Column,
+  ErrorText,
+  Icon,
+  Row,
+  Text,
+  TextButton,
+  useAnnouncement,
+} from '../../../components';
+import { parseLink } from '../../../navigation/parseLink';
+import { getServices } from '../../../services';
+import { spacing } from '../../../theme';
+import type { SubmitterRouteParams } from '../routes';
+import { Viewfinder } from './Viewfinder';
+
+const PANEL_HEIGHT = 296;
+
+type CameraProblem = 'denied' | 'failed';
+
+const PROBLEM_TITLES: Record<CameraProblem, string> = {
+  denied: 'Camera access is off',
+  failed: 'The camera didn’t start',
+};
+
+interface ScannerPanelProps {
+  onScanBox: (params: SubmitterRouteParams['Submit']) => void;
+  /** Called when the user has to type the code instead. */
+  onUnavailable: () => void;
+}
+
+export function ScannerPanel({ onScanBox, onUnavailable }: ScannerPanelProps): ReactElement {
+  const isFocused = useIsFocused();
+  const [status, setStatus] = useState<'idle' | 'scanning' | CameraProblem>('idle');
+
+  function reportProblem(problem: CameraProblem): void {
+    setStatus(problem);
+    onUnavailable();
+  }
+
+  async function startScanning(): Promise<void> {
+    Keyboard.dismiss();
+    if (await getServices().qrScanner.requestPermission()) setStatus('scanning');
+    else reportProblem('denied');
+  }
+
+  if (status === 'denied' || status === 'failed') {
+    return <CameraUnavailable problem={status} onRetry={startScanning} />;
+  }
+  if (status === 'scanning' && isFocused) {
+    return (
+      <ActiveScanner
+        onScanBox={(params) => {
+          setStatus('idle');
+          onScanBox(params);
+        }}
+        onError={() => reportProblem('failed')}
+        onStop={() => setStatus('idle')}
+      />
+    );
+  }
+  return (
+    <Card aria-label="Scan a QR code" style={styles.panel} onPress={startScanning}>
+      <Viewfinder>
+        <Icon icon={QrCode} size="xl" color="textSecondary" />
+      </Viewfinder>
+      <Text variant="bodyStrong" color="tint">
+        Scan a QR code
+      </Text>
+    </Card>
+  );
+}
+
+interface ActiveScannerProps extends Pick<ScannerPanelProps, 'onScanBox'> {
+  onError: () => void;
+  onStop: () => void;
+}
+
+function ActiveScanner({ onScanBox, onError, onStop }: ActiveScannerProps): ReactElement {
+  const { config, haptics, qrScanner } = getServices();
+  const [hasScannedForeignCode, setHasScannedForeignCode] = useState(false);
+  // The camera reports a code once per frame, faster than this component unmounts.
+  const hasScannedBoxRef = useRef(false);
+
+  function handleScan(text: string): void {
+    if (hasScannedBoxRef.current) return;
+    const link = parseLink(text, config.serverUrl);
+    if (link?.kind !== 'box') {
+      setHasScannedForeignCode(true);
+      return;
+    }
+    hasScannedBoxRef.current = true;
+    haptics.playSuccess();
+    onScanBox({ slug: link.slug, channelToken: link.channelToken });
+  }
+
+  return (
+    <Column gap="xs">
+      <Card style={styles.panel}>
+        <View style={StyleSheet.absoluteFill}>
+          <qrScanner.View onScan={handleScan} onError={onError} />
+        </View>
+        <Viewfinder />
+      </Card>
+      <Row gap="lg" justify="space-between">
+        {hasScannedForeignCode ? (
+          <ErrorText message="That QR code isn’t a suggestion box, so we didn’t open it." />
+        ) : (
+          <Text variant="caption" color="textSecondary">
+            Point the camera at the box’s QR code.
+          </Text>
+        )}
+        <TextButton label="Stop" accessibilityLabel="Stop scanning" onPress={onStop} />
+      </Row>
+    </Column>
+  );
+}
+
+interface CameraUnavailableProps {
+  problem: CameraProblem;
+  onRetry: () => void;
+}
+
+function CameraUnavailable({ problem, onRetry }: CameraUnavailableProps): ReactElement {
+  useAnnouncement(PROBLEM_TITLES[problem]);
+  return (
+    <Card style={styles.panel}>
+      <Icon icon={CameraOff} size="xl" color="textSecondary" />
+      <Column gap="xs">
+        <Text variant="title" align="center">
+          {PROBLEM_TITLES[problem]}
+        </Text>
+        <Text color="textSecondary" align="center">
+          Type the code printed under the QR code instead.
+        </Text>
+      </Column>
+      <Row gap="xxl" justify="center" wrap>
+        {problem === 'denied' && (
+          <TextButton label="Open settings" onPress={() => getServices().links.openAppSettings()} />
+        )}
+        <TextButton label="Try again" onPress={onRetry} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    minHeight: PANEL_HEIGHT,
+    overflow: 'hidden',
+  },
+});
