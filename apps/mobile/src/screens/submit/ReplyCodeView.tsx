@@ -39,7 +39,7 @@ export function ReplyCodeView({ delivery }: { delivery: Delivery }): ReactElemen
   useAnnouncement(TITLE);
   return (
     <Screen palette={brandPalette}>
-      {delivery.hasUnsentEdits && <UnsentEditsBanner replyToken={delivery.replyToken} />}
+      <EarlierVersionBanner {...delivery} />
       <ScreenBody footer={<ReplyCodeActions replyToken={delivery.replyToken} />}>
         <Column gap="xl" justify="center" style={styles.content}>
           <Column align="center">
@@ -63,13 +63,23 @@ export function ReplyCodeView({ delivery }: { delivery: Delivery }): ReactElemen
   );
 }
 
-function UnsentEditsBanner({ replyToken }: { replyToken: string }): ReactElement {
+/** Renders nothing if the delivered version is the one that the user last saw. */
+function EarlierVersionBanner({
+  replyToken,
+  hasUnsentEdits,
+  hasRemovedName,
+}: Delivery): ReactElement | null {
   const navigation = useRootNavigation();
+  if (!hasUnsentEdits && !hasRemovedName) return null;
   return (
     <Banner
       icon={PencilLine}
       title="Your first version arrived"
-      description="You can send your edits as a follow-up."
+      description={
+        hasRemovedName
+          ? 'It has your name on it. You can withdraw it.'
+          : 'You can send your edits as a follow-up.'
+      }
       action={{
         label: 'Review',
         onPress: () => navigation.navigate('SubmitterThread', { replyToken }),

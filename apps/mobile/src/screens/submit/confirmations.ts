@@ -1,7 +1,6 @@
 import { getErrorMessage } from '../../api/errorMessages';
 import { requestConfirmation } from '../../store/confirmation';
 import { discardDraft, type Draft } from '../../store/submitter/drafts';
-import { deleteUnsentFollowUp } from '../../store/submitter/followUps';
 import { forgetThread, withdrawSuggestion } from '../../store/submitter/threads';
 import { showToast } from '../../store/toast';
 
@@ -16,17 +15,6 @@ export async function confirmDiscardDraft({ slug, isDeliveryUnknown }: Draft): P
     destructive: true,
   });
   if (isConfirmed) discardDraft(slug);
-}
-
-export async function confirmDiscardFollowUp(messageId: string): Promise<void> {
-  const isConfirmed = await requestConfirmation({
-    title: 'Discard this follow-up?',
-    message: 'What you wrote will be deleted from this phone.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep it',
-    destructive: true,
-  });
-  if (isConfirmed) deleteUnsentFollowUp(messageId);
 }
 
 /** Resolves to whether the thread was forgotten. */

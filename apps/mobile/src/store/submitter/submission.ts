@@ -2,7 +2,7 @@ import { getPublicBoxOptions } from '../../api/clients';
 import { hasErrorCode, toApiError } from '../../api/errors';
 import { type PublicBox, submitSuggestion } from '../../api/generated';
 import { normalizeText } from '../../format/text';
-import { type Draft, type DraftFields, draftStore } from './drafts';
+import { type Draft, type DraftFields, draftStore, EMPTY_DRAFT_FIELDS } from './drafts';
 import { saveFollowUpDraft } from './followUps';
 import { saveReply, summarizeThread, type ThreadSummary } from './savedReplies';
 import { fetchThread } from './threads';
@@ -13,6 +13,8 @@ export interface Delivery {
   isSaved: boolean;
   /** Whether the text changed after it was delivered. The new text is now the follow-up draft. */
   hasUnsentEdits: boolean;
+  /** Whether the delivered version has a name that was then removed from the draft. */
+  hasRemovedName: boolean;
 }
 
 interface SubmissionTokens {
@@ -97,7 +99,9 @@ async function completeDelivery(
   summary: ThreadSummary,
 ): Promise<Delivery> {
   const isSaved = await saveReply(replyToken, summary);
-  const latestBody = normalizeText(draftStore.getRecord(slug)?.body ?? '');
+  const latestFields = draftStore.getRecord(slug) ?? EMPTY_DRAFT_FIELDS;
+  const latestBody = normalizeText(latestFields.body);
+  const hasRemovedName = summary.displayName !== null && latestFields.displayName.trim() === '';
   const hasUnsentEdits = latestBody !== '' && latestBody !== summary.body;
   if (hasUnsentEdits) {
     await saveFollowUpDraft(replyToken, latestBody);
@@ -106,7 +110,7 @@ async function completeDelivery(
   if (isSaved) {
     await draftStore.deleteRecord(slug);
   }
-  return { replyToken, isSaved, hasUnsentEdits };
+  return { replyToken, isSaved, hasUnsentEdits, hasRemovedName };
 }
 
 async function setDeliveryUnknown(slug: string, isDeliveryUnknown: boolean): Promise<void> {

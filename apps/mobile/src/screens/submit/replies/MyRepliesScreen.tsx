@@ -1,9 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
-import { RefreshControl } from 'react-native';
 
 import { BoxIllustration } from '../../../brand/BoxIllustration';
-import { AppBar, EmptyState, Screen, ScreenBody } from '../../../components';
+import { AppBar, EmptyState, RefreshControl, Screen, ScreenBody } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { subscribeToRefreshTriggers } from '../../../store/refreshTriggers';
 import { draftStore } from '../../../store/submitter/drafts';

@@ -1,11 +1,11 @@
 import { type ReactElement, useCallback, useEffect } from 'react';
-import { RefreshControl } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { ApiError } from '../../../api/errors';
 import {
   Column,
   ErrorState,
+  RefreshControl,
   Row,
   Skeleton,
   SkeletonBlock,
@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import { subscribeToPublicThread } from '../../../store/publicThreadUpdates';
 import {
+  deleteUnsentFollowUp,
   deliverFollowUp,
   saveFollowUpDraft,
   sendFollowUp,
@@ -30,7 +31,6 @@ import { MessageList } from '../../conversation/MessageList';
 import { RESOLUTION_STATUS_LABELS } from '../../conversation/resolutionStatuses';
 import { SuggestionBody } from '../../conversation/SuggestionBody';
 import { UnsentMessage } from '../../conversation/UnsentMessage';
-import { confirmDiscardFollowUp } from '../confirmations';
 import { RefreshErrorBanner } from './RefreshErrorBanner';
 import { getFollowUpErrorMessage } from './replyMessages';
 import { useRefresh } from './useRefresh';
@@ -78,7 +78,7 @@ export function SubmitterConversation({ savedReply }: { savedReply: SavedReply }
             body={followUp.body}
             errorMessage={followUp.isSending ? null : getFollowUpErrorMessage(followUp.error)}
             onRetry={() => deliverFollowUp(followUp)}
-            onDiscard={() => confirmDiscardFollowUp(followUp.id)}
+            onDiscard={() => deleteUnsentFollowUp(followUp.id)}
           />
         ))}
       </ConversationLayout>

@@ -2,7 +2,6 @@ import { useCallback, useState } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
 import { type ApiError, toApiError } from '../../../api/errors';
-import { useColors } from '../../../theme';
 import { useAsyncAction } from '../../shared/useAsyncAction';
 
 interface Refresh {
@@ -15,7 +14,6 @@ interface Refresh {
 
 /** `fetchData` must keep its identity between renders, since `refresh` depends on it. */
 export function useRefresh(fetchData: () => Promise<void>): Refresh {
-  const colors = useColors();
   const [error, setError] = useState<ApiError | null>(null);
   const refresh = useCallback(
     () =>
@@ -29,6 +27,6 @@ export function useRefresh(fetchData: () => Promise<void>): Refresh {
   return {
     refresh,
     error,
-    refreshControlProps: { refreshing: isBusy, onRefresh: run, tintColor: colors.tint },
+    refreshControlProps: { refreshing: isBusy, onRefresh: run },
   };
 }
