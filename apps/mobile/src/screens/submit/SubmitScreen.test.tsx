@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { errorResponse } from '../../../test/httpStub';
+import { buildErrorResponse } from '../../../test/httpStub';
 import {
   buildPublicBox,
   pressButton,
@@ -56,7 +56,7 @@ test('a short text shows a field error and is not sent', async () => {
 test('the password field returns when the lock expires', async () => {
   const { server } = await renderSubmitScreen({ hasPassword: true });
   server.on('POST /public/boxes/:slug/password', () =>
-    errorResponse(429, 'password_locked', { retryAfterSeconds: 900 }),
+    buildErrorResponse(429, 'password_locked', { retryAfterSeconds: 900 }),
   );
   fireEvent.changeText(screen.getByLabelText('Password'), 'incorrect');
   await pressButton('Continue');

@@ -54,6 +54,10 @@ export function useSubmitFlow(options: SubmitFlowOptions): SubmitFlowState {
         setBox(await fetchBox(box.slug));
         setStep(error.code === 'password_required' ? 'password' : 'email');
         return;
+      case 'conflict': // The email routes answer this once the email gate is off.
+        setBox(await fetchBox(box.slug));
+        setStep('form');
+        return;
       case 'domain_not_allowed':
       case 'validation_failed':
         setBox(await fetchBox(box.slug));

@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { errorResponse } from '../../../test/httpStub';
+import { buildErrorResponse } from '../../../test/httpStub';
 import { SLUG, startSubmitterApp } from '../../../test/submitterApp';
 import { dumpStorage } from '../../../test/testApp';
 import { verifyPassword } from './access';
@@ -13,7 +13,7 @@ async function startWithPassword() {
   app.server.on<{ password: string }>(PASSWORD_ROUTE, ({ body }) =>
     body.password === 'lighthouse'
       ? { accessToken: 'access-token' }
-      : errorResponse(403, 'wrong_password', { remainingAttempts: 4 }),
+      : buildErrorResponse(403, 'wrong_password', { remainingAttempts: 4 }),
   );
   return app;
 }
@@ -58,7 +58,9 @@ test('the correct password resets the count and is not stored', async () => {
 
 test('a lock set by the server lasts for its retryAfterSeconds', async () => {
   const { server } = await startWithPassword();
-  server.on(PASSWORD_ROUTE, () => errorResponse(429, 'password_locked', { retryAfterSeconds: 60 }));
+  server.on(PASSWORD_ROUTE, () =>
+    buildErrorResponse(429, 'password_locked', { retryAfterSeconds: 60 }),
+  );
 
   await failAttempts(1);
 

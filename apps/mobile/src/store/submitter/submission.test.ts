@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { errorResponse } from '../../../test/httpStub';
+import { buildErrorResponse } from '../../../test/httpStub';
 import {
   buildPublicBox,
   buildPublicThread,
@@ -72,7 +72,7 @@ test('clearing the text after a lost response keeps the reply token', async () =
 
 test('recovery keeps a draft that never reached the server', async () => {
   const { server } = await startWithLostResponse();
-  server.on(THREAD_ROUTE, () => errorResponse(404, 'not_found'));
+  server.on(THREAD_ROUTE, () => buildErrorResponse(404, 'not_found'));
 
   const delivery = await recoverDelivery(SLUG);
 
