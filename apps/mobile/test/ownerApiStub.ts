@@ -75,7 +75,7 @@ export class OwnerApiStub extends HttpStub {
     }));
     this.on<BoxBody>('POST /boxes', ({ body: { password, ...fields } }) => {
       const box = buildBox({ status: 'draft', hasPassword: Boolean(password), ...fields });
-      this.boxes = [...this.boxes.filter(({ id }) => id !== box.id), box];
+      this.boxes = [box, ...this.boxes.filter(({ id }) => id !== box.id)];
       return box;
     });
     this.onBox<BoxBody>('PATCH /boxes/:boxId', (box, { body: { password, ...fields } }) => {

@@ -37,7 +37,7 @@ export function replaceBoxes(data: OwnerData, boxes: OwnerBox[]): OwnerData {
 }
 
 export function upsertBox(data: OwnerData, box: Box): OwnerData {
-  return { ...data, boxes: upsertById(data.boxes, box) };
+  return mapBox(addMissingBox(data, box), box.id, () => box);
 }
 
 export function addPendingBox(
@@ -48,8 +48,7 @@ export function addPendingBox(
 ): OwnerData {
   const { question } = fields;
   const emptyBox = { ...NEW_BOX_DEFAULTS, id, question, createdAt, updatedAt: createdAt };
-  const box = applyBoxChanges(emptyBox, fields, data.account);
-  return { ...data, boxes: appendMissing(data.boxes, [box]) };
+  return addMissingBox(data, applyBoxChanges(emptyBox, fields, data.account));
 }
 
 export function patchBox(data: OwnerData, boxId: string, changes: BoxChanges): OwnerData {
@@ -84,6 +83,12 @@ export function upsertChannel(data: OwnerData, boxId: string, channel: OwnerChan
 
 export function removeChannel(data: OwnerData, boxId: string, channelId: string): OwnerData {
   return mapChannels(data, boxId, (channels) => channels.filter(({ id }) => id !== channelId));
+}
+
+/** Prepends `box`, because the server lists boxes newest first. */
+function addMissingBox(data: OwnerData, box: OwnerBox): OwnerData {
+  const isListed = data.boxes.some(({ id }) => id === box.id);
+  return isListed ? data : { ...data, boxes: [box, ...data.boxes] };
 }
 
 function mapBox(data: OwnerData, boxId: string, update: (box: OwnerBox) => OwnerBox): OwnerData {

@@ -60,7 +60,9 @@ export function searchSuggestions(rows: Suggestion[], search: string): Suggestio
   if (search === '') {
     return rows;
   }
-  const terms = foldText(search).split(/\s+/);
+  // A term is a quoted phrase or a single word.
+  const quotedTerms = foldText(search).match(/"[^"]+"|[^\s"]+/g) ?? [];
+  const terms = quotedTerms.map((term) => term.replaceAll('"', ''));
   return rows.filter((row) => {
     const body = foldText(row.body ?? '');
     return terms.every((term) => body.includes(term));
@@ -85,5 +87,7 @@ function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[“”]/g, '"')
+    .replace(/[‘’]/g, "'")
     .toLowerCase();
 }

@@ -79,7 +79,7 @@ export function mergeNextPage(
   };
 }
 
-/** A listed row that the page spans but omits was deleted or changed elsewhere, so it is evicted. */
+/** Evicts each cached match that the page spans but omits: it was deleted or changed elsewhere. */
 function replaceRows(
   data: OwnerData,
   list: InboxList,
@@ -88,7 +88,8 @@ function replaceRows(
 ): OwnerData {
   const startSequence = getOldestSequence(page);
   const pageIds = new Set(page.items.map((row) => row.id));
-  const staleIds = selectRows(data.suggestions, list)
+  const unboundedRange = list.range && { ...list.range, oldestSequence: 0 };
+  const staleIds = selectRows(data.suggestions, { ...list, range: unboundedRange })
     .filter((row) => row.activitySequence >= startSequence && row.activitySequence < endSequence)
     .map((row) => row.id)
     .filter((id) => !pageIds.has(id));
