@@ -5,6 +5,7 @@ from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
 
 from unsaid.core.context import Context, Runtime
 
@@ -15,12 +16,12 @@ async def open_request_context(request: Request) -> AsyncIterator[Context]:
         yield context
 
 
-async def get_ip_address(request: Request) -> str:
+async def get_ip_address(connection: HTTPConnection) -> str:
     """Return the client's IP address, for rate limiter keys only.
 
     An IPv6 subscriber controls a whole /64 network, so that network counts as one address.
     """
-    host = request.client.host if request.client else ""
+    host = connection.client.host if connection.client else ""
     try:
         address = IPv6Address(host)
     except AddressValueError:
