@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
+import { Column } from '../src/components';
 import type { Services } from '../src/services';
 import { darkPalette, ThemeProvider } from '../src/theme';
 import { DevBar } from './panel/DevBar';
@@ -12,7 +13,9 @@ export function DevApp({ services }: { services: Services }): ReactElement {
       <ThemeProvider palette={darkPalette}>
         <DevBar />
       </ThemeProvider>
-      <App services={services} />
+      <Column fill role="main">
+        <App services={services} />
+      </Column>
     </SafeAreaProvider>
   );
 }

@@ -26,11 +26,18 @@ globalThis.XMLHttpRequest = class extends XMLHttpRequest {
   }
 };
 
+/** Fails asynchronously. Socket.IO misses a thrown error and waits for its connect timeout. */
+function createFailingSocket(): WebSocket {
+  const socket = { close() {} } as WebSocket;
+  setTimeout(() => socket.onerror?.(new Event('error')));
+  return socket;
+}
+
 globalThis.WebSocket = class extends WebSocket {
   constructor(...parameters: ConstructorParameters<typeof WebSocket>) {
     const isApiSocket = String(parameters[0]).startsWith(socketOrigin);
     if (isApiSocket && useDevSettings.getState().isOffline) {
-      throw new Error('WebSocket refused: isOffline is true.');
+      return createFailingSocket();
     }
     super(...parameters);
     if (isApiSocket) {
