@@ -3,6 +3,7 @@ import { registerServices, type Services, type Unsubscribe } from './services';
 import { setServerReachable, startConnectivityMonitor } from './store/connectivity';
 import { startCrashReporting } from './store/crashReporting';
 import { closeSession, expireSession, restoreSession, useSessionStore } from './store/session';
+import { loadRecordStores } from './store/submitter/recordStore';
 
 /** Registers `services` and starts everything that runs outside React. */
 export function startApp(services: Services): Unsubscribe {
@@ -17,6 +18,7 @@ export function startApp(services: Services): Unsubscribe {
 
   const stopConnectivityMonitor = startConnectivityMonitor();
   const stopCrashReporting = startCrashReporting();
+  void loadRecordStores();
   void restoreSession();
 
   return () => {
