@@ -10,7 +10,7 @@ import { createStyles, spacing } from '../../theme';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
 import { validateBoxInput } from './boxValidation';
-import { DeletedBoxScreen } from './DeletedBoxScreen';
+import { MissingBoxScreen } from './MissingBoxScreen';
 import { ListEntryField } from './ListEntryField';
 import { mergePhrases } from './listInput';
 import { RemovableChips } from './RemovableChips';
@@ -22,7 +22,7 @@ export function BlockedWordsScreen({
 }: StackScreenProps<'BlockedWords'>): ReactElement {
   const box = useBox(route.params.boxId);
   const openInbox = useOpenInbox(route.params.boxId);
-  if (!box) return <DeletedBoxScreen />;
+  if (!box) return <MissingBoxScreen boxId={route.params.boxId} />;
 
   const flaggedNoun = box.flaggedCount === 1 ? 'suggestion' : 'suggestions';
   return (

@@ -22,7 +22,7 @@ import { usePullToRefresh } from '../../../store/refresh';
 import { spacing } from '../../../theme';
 import { OfflineBanner } from '../../shared/OfflineBanner';
 import { BOX_LIMITS } from '../boxValidation';
-import { DeletedBoxScreen } from '../DeletedBoxScreen';
+import { MissingBoxScreen } from '../MissingBoxScreen';
 import { countOpens } from './channelCounts';
 import { ChannelRow } from './ChannelRow';
 import { NewChannelForm } from './NewChannelForm';
@@ -34,7 +34,7 @@ export function ChannelLinksScreen({
   const box = useBox(route.params.boxId);
   const pullToRefresh = usePullToRefresh();
   const sheetRef = useRef<SheetHandle>(null);
-  if (!box) return <DeletedBoxScreen />;
+  if (!box) return <MissingBoxScreen boxId={route.params.boxId} />;
 
   const channels = [...box.channels].sort((first, second) => second.openCount - first.openCount);
   const maxOpenCount = channels[0]?.openCount ?? 0;

@@ -6,7 +6,7 @@ import { useBox } from '../../../store/boxes';
 import { usePullToRefresh } from '../../../store/refresh';
 import { brandPalette, ThemeProvider } from '../../../theme';
 import { OfflineBanner } from '../../shared/OfflineBanner';
-import { DeletedBoxScreen } from '../DeletedBoxScreen';
+import { MissingBoxScreen } from '../MissingBoxScreen';
 import { BoxActions } from './BoxActions';
 import { BoxHeader } from './BoxHeader';
 import { ClosedBoxBanner } from './ClosedBoxBanner';
@@ -18,7 +18,7 @@ export function BoxDetailScreen({
   const { boxId } = route.params;
   const box = useBox(boxId);
   const pullToRefresh = usePullToRefresh();
-  if (!box) return <DeletedBoxScreen />;
+  if (!box) return <MissingBoxScreen boxId={boxId} />;
   return (
     <Screen statusBarColor={brandPalette.background}>
       <ThemeProvider palette={brandPalette}>

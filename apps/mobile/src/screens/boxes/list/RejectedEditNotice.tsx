@@ -12,6 +12,7 @@ export function RejectedEditNotice({ edit }: { edit: RejectedBoxEdit }): ReactEl
   const navigation = useRootNavigation();
   const box = useBox(boxId);
   const hasEditorInput = Object.keys(fields).some((field) => field !== 'status');
+  const initialField = edit.errorCode === 'slug_taken' ? 'slug' : undefined;
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -37,7 +38,7 @@ export function RejectedEditNotice({ edit }: { edit: RejectedBoxEdit }): ReactEl
             fill
             variant="secondary"
             label="Review"
-            onPress={() => navigation.navigate('BoxEditor', { boxId })}
+            onPress={() => navigation.navigate('BoxEditor', { boxId, initialField })}
           />
         </Row>
       ) : (

@@ -5,7 +5,7 @@ import { AppBar, Column, Screen, ScreenBody, Text } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useBox } from '../../../store/boxes';
 import { lightPalette, spacing } from '../../../theme';
-import { DeletedBoxScreen } from '../DeletedBoxScreen';
+import { MissingBoxScreen } from '../MissingBoxScreen';
 import { BoxLink } from './BoxLink';
 import { hasLink } from './boxLinks';
 import { BoxQrCode } from './BoxQrCode';
@@ -14,7 +14,7 @@ import { BoxQrCode } from './BoxQrCode';
 export function QrCodeScreen({ navigation, route }: StackScreenProps<'BoxQrCode'>): ReactElement {
   const box = useBox(route.params.boxId);
   const { width, height } = useSafeAreaFrame();
-  if (!box || !hasLink(box)) return <DeletedBoxScreen />;
+  if (!box || !hasLink(box)) return <MissingBoxScreen boxId={route.params.boxId} />;
   return (
     <Screen palette={lightPalette}>
       <AppBar onClose={navigation.goBack} />
