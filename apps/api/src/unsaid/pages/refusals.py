@@ -71,7 +71,7 @@ def get_notice(error: ApiError) -> Notice:
     if error.retry_after_seconds is None:
         return _NOTICES.get(error.code, _SERVER_ERROR_NOTICE)
     delay = format_count(math.ceil(error.retry_after_seconds / 60), "minute", "minutes")
-    return Notice("Try again later", f"That was too many in a short time. Wait about {delay}.")
+    return Notice("Try again later", f"A lot was sent in a short time. Wait about {delay}.")
 
 
 def get_field_messages(error: ApiError, validation_messages: dict[str, str]) -> dict[str, str]:

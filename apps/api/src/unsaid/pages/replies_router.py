@@ -22,7 +22,7 @@ from unsaid.submissions.schemas import MessageCreate
 
 router = APIRouter()
 
-_UNKNOWN_CODE_MESSAGE = "No suggestion has this code. Check it for typos; it may also be deleted."
+_UNKNOWN_CODE_MESSAGE = "Nothing matches this code. It has a typo, or its suggestion was deleted."
 _WITHDRAWN_NOTICE = Notice(
     "Your suggestion is withdrawn", "It has been deleted, together with its replies."
 )

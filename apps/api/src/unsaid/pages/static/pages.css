@@ -176,6 +176,11 @@ body {
   right: var(--page-margin);
 }
 
+.page-nav:has([aria-current]) {
+  --tint: #f4eedf;
+  left: var(--page-margin);
+}
+
 .wordmark {
   display: flex;
   align-items: center;
@@ -300,7 +305,7 @@ body {
 .notice {
   justify-content: center;
   width: min(100%, 32rem);
-  padding-bottom: var(--bar-height);
+  padding-bottom: 56px;
   text-align: center;
 }
 
@@ -570,6 +575,7 @@ body {
 
 .alert {
   border-left: 3px solid var(--danger);
+  outline: 0;
 }
 
 .alert strong {

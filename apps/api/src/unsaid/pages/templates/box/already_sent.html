@@ -5,10 +5,9 @@
 {% block heading %}Your first version is already in the box.{% endblock %}
 
 {% block actions %}
-  <input type="hidden" name="message_id" value="{{ generate_message_id() }}">
-  <div class="stack">
-    {{ render_copy_button("reply-code", "Copy code", "button") }}
-    {{ forms.render_text_area("body", "Your edited text", "Follow up anonymously", 5, max_message_length) }}
+  {{ render_copy_button("reply-code", "Copy code", "button") }}
+  <form class="stack" method="post" action="/replies" autocomplete="off" novalidate>
+    {{ forms.render_follow_up_fields("Your edited text") }}
     {{ forms.render_submit_button("follow_up", "Send as a follow-up") }}
-  </div>
+  </form>
 {% endblock %}

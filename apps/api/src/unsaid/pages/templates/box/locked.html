@@ -2,6 +2,8 @@
 {% import "macros/forms.html" as forms with context %}
 {% from "macros/icons.html" import render_icon %}
 
+{% block alert %}{% endblock %}
+
 {% block step %}
   <div class="lock-notice stack-tight">
     {{ render_icon("key-round") }}

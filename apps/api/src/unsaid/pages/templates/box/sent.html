@@ -17,11 +17,7 @@
     <p class="caption">This browser does not save it, so keep a copy.</p>
   </div>
   <p class="caption">Enter it at {{ public_url.partition("://")[2] }}/replies{{ " or in the Unsaid app" if show_product_name }}.</p>
-  <form class="stack-tight" method="post" action="/replies" autocomplete="off" novalidate>
-    <input type="hidden" name="reply_token" value="{{ form.reply_token }}">
-    {% block actions %}
-      {{ render_copy_button("reply-code", "Copy code", "button button-primary") }}
-      <button class="button">Open conversation</button>
-    {% endblock %}
-  </form>
+  {% block actions %}
+    {{ render_copy_button("reply-code", "Copy code", "button button-primary") }}
+  {% endblock %}
 {% endblock %}

@@ -14,7 +14,7 @@
 </head>
 <body class="{% block body_class %}{% endblock %}">
   <nav class="page-nav top-bar">
-    <a class="text-button" href="/replies">{% block nav_label %}Check for replies{% endblock %}</a>
+    {% block nav_link %}<a class="text-button" href="/replies">Check for replies</a>{% endblock %}
   </nav>
   {% block body required %}{% endblock %}
 </body>

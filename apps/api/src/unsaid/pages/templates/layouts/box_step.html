@@ -40,7 +40,7 @@
 {% block content %}
   {# Without autocomplete="off", Back restores sent text beside a new reply token. #}
   <form class="stack" method="post" action="/b/{{ box.slug }}" autocomplete="off" novalidate>
-    {% include "partials/alert.html" %}
+    {% block alert %}{% include "partials/alert.html" %}{% endblock %}
     {{ forms.render_hidden_fields("reply_token", "channel_token", "access_token") }}
     {% block draft %}{{ forms.render_hidden_fields("body", "category", "display_name") }}{% endblock %}
     {% block step required %}{% endblock %}

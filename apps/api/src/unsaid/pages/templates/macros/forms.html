@@ -41,6 +41,13 @@
   </div>
 {% endmacro %}
 
+{# The message id makes a resent form a replay. #}
+{% macro render_follow_up_fields(label) %}
+  {{ render_hidden_fields("reply_token") }}
+  <input type="hidden" name="message_id" value="{{ generate_message_id() }}">
+  {{ render_text_area("body", label, "Follow up anonymously", 4, max_message_length) }}
+{% endmacro %}
+
 {% macro render_submit_button(action, label, class_name="button button-primary") %}
   <button class="{{ class_name }}" name="action" value="{{ action }}">{{ label }}</button>
 {% endmacro %}

@@ -4,7 +4,7 @@
 {% set unreadable_text = "This text can no longer be read." %}
 
 {% block title %}Your suggestion{% endblock %}
-{% block nav_label %}Use another code{% endblock %}
+{% block nav_link %}<a class="text-button" href="/replies">Use another code</a>{% endblock %}
 
 {% block body %}
   <header class="column-header top-bar">
@@ -41,9 +41,7 @@
 
     <form class="thread-form stack-tight" method="post" action="/replies#latest" autocomplete="off" novalidate>
       {% include "partials/alert.html" %}
-      {{ forms.render_hidden_fields("reply_token") }}
-      <input type="hidden" name="message_id" value="{{ generate_message_id() }}">
-      {{ forms.render_text_area("body", "Follow up", "Add something, or answer a reply", 3, max_message_length) }}
+      {{ forms.render_follow_up_fields("Your follow-up") }}
       {{ forms.render_submit_button("follow_up", "Send follow-up") }}
       <button class="text-button" name="action" value="open">{{ render_icon("refresh-cw") }}Check for new replies</button>
     </form>
