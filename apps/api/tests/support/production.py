@@ -13,16 +13,15 @@ import httpx2
 from tests.support.factories import build_bearer_headers
 from tests.support.servers import find_free_port, wait_until
 
-UNSAID_EXECUTABLE = Path(sys.executable).with_name("unsaid")
+UNSAID_COMMAND = (sys.executable, "-m", "unsaid")
 PROCESS_TIMEOUT_SECONDS = 60
 
 
-def run_unsaid(environment, *arguments, executable=UNSAID_EXECUTABLE):
-    return subprocess.run(
-        [executable, *arguments],
+def run_unsaid(environment, *arguments, command=UNSAID_COMMAND):
+    subprocess.run(
+        [*command, *arguments],
         env=_add_libpq_variables(environment),
-        capture_output=True,
-        text=True,
+        check=True,
         timeout=PROCESS_TIMEOUT_SECONDS,
     )
 
@@ -46,16 +45,14 @@ class ServerProcess:
 
 
 @contextmanager
-def run_server_process(
-    environment, log_path, *, workers=1, port=None, executable=UNSAID_EXECUTABLE
-):
+def run_server_process(environment, log_path, *, workers=1, port=None, command=UNSAID_COMMAND):
     """Run `unsaid serve` on loopback, with its stdout and stderr appended to `log_path`."""
     port = port or find_free_port()
     url = f"http://127.0.0.1:{port}"
     with (
         log_path.open("a") as log_file,
         subprocess.Popen(
-            [executable, "serve", f"--port={port}", f"--workers={workers}"],
+            [*command, "serve", f"--port={port}", f"--workers={workers}"],
             env=_add_libpq_variables(environment),
             cwd=log_path.parent,
             stdout=log_file,

@@ -108,6 +108,8 @@ class RedisRateLimitStore:
             f"async+{redis_url}", implementation="redispy", wrap_exceptions=True, **options
         )
         self._windows = MovingWindowRateLimiter(self._storage)
+        self._has_failed = False
+        self._pending_command_count = 0
 
     @asynccontextmanager
     async def run(self) -> AsyncIterator[None]:
@@ -118,25 +120,40 @@ class RedisRateLimitStore:
 
     async def acquire_slot(self, key: str, limit: RateLimit) -> float | None:
         item = RateLimitItemPerSecond(limit.count, limit.window_seconds)
-        with _translate_storage_errors():
+        with self._guard_command():
             if await self._windows.hit(item, key):
                 return None
             window = await self._windows.get_window_stats(item, key)
         return window.reset_time - time.time()
 
     async def increment(self, key: str, amount: int, ttl_seconds: int) -> int:
-        with _translate_storage_errors():
+        with self._guard_command():
             return await self._storage.incr(key, ttl_seconds, amount)
 
     async def get_ttl(self, key: str) -> float:
-        with _translate_storage_errors():
+        with self._guard_command():
             return await self._storage.get_expiry(key) - time.time()
 
+    @contextmanager
+    def _guard_command(self) -> Iterator[None]:
+        """A circuit breaker: after a failure, one command at a time probes Redis.
 
-@contextmanager
-def _translate_storage_errors() -> Iterator[None]:
-    try:
-        yield
-    except StorageError as error:
-        logger.error("A Redis command failed with %s", type(error.storage_error).__name__)
-        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The rate limiter is unavailable.") from error
+        A caller can hold a database connection, so letting every request wait for its own timeout
+        would exhaust the database pool.
+        """
+        if self._has_failed and self._pending_command_count > 0:
+            raise _build_unavailable_error()
+        self._pending_command_count += 1
+        try:
+            yield
+            self._has_failed = False
+        except StorageError as error:
+            self._has_failed = True
+            logger.error("A Redis command failed with %s", type(error.storage_error).__name__)
+            raise _build_unavailable_error() from error
+        finally:
+            self._pending_command_count -= 1
+
+
+def _build_unavailable_error() -> ApiError:
+    return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The rate limiter is unavailable.")
