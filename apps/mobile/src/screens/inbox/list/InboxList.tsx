@@ -9,6 +9,7 @@ import { useBoxes } from '../../../store/boxes';
 import { type Inbox, loadNextPage, useInboxFilters, useInboxSearch } from '../../../store/inbox';
 import { usePullToRefresh } from '../../../store/refresh';
 import { spacing } from '../../../theme';
+import { UsageBanner } from '../../shared/UsageNotice';
 import type { Selection } from '../selection/useSelection';
 import { InboxListFooter } from './InboxListFooter';
 import { InboxPlaceholder } from './InboxPlaceholder';
@@ -61,6 +62,7 @@ export function InboxList({ inbox, selection }: InboxListProps): ReactElement {
       refreshControl={<RefreshControl {...pullToRefresh} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
+      ListHeaderComponent={UsageBanner}
       ListEmptyComponent={<InboxPlaceholder inbox={inbox} />}
       ListFooterComponent={isEmpty ? null : <InboxListFooter inbox={inbox} />}
     />

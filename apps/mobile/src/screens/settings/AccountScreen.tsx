@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import type { Account } from '../../api/generated';
+import {
+  AppBar,
+  Button,
+  Field,
+  Footer,
+  Screen,
+  ScreenBody,
+  Text,
+  TextField,
+} from '../../components';
+import { countCharacters, getCounterProps, normalizeText } from '../../format/text';
+import type { StackScreenProps } from '../../navigation/routes';
+import { updateAccount, useAccount } from '../../store/account';
+import { showToast } from '../../store/toast';
+import { AccountLoader } from '../shared/AccountLoader';
+import { OfflineBanner } from '../shared/OfflineBanner';
+import { useAsyncAction } from '../shared/useAsyncAction';
+import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
+
+const MAX_NAME_LENGTH = 60;
+
+export function AccountScreen({ navigation }: StackScreenProps<'Account'>): ReactElement {
+  const account = useAccount();
+  return (
+    <Screen>
+      <OfflineBanner />
+      <AppBar title="Account" onBack={navigation.goBack} />
+      {account ? <AccountForm account={account} /> : <AccountLoader />}
+    </Screen>
+  );
+}
+
+function validateName(displayName: string): string | null {
+  if (displayName === '') return 'Enter a name.';
+  return countCharacters(displayName) > MAX_NAME_LENGTH
+    ? `Use at most ${MAX_NAME_LENGTH} characters.`
+    : null;
+}
+
+function AccountForm({ account }: { account: Account }): ReactElement {
+  const [nameInput, setNameInput] = useState(account.displayName);
+  const displayName = normalizeText(nameInput);
+  const isChanged = displayName !== account.displayName;
+  const validationError = validateName(displayName);
+  const saveAction = useAsyncAction(async () => {
+    await updateAccount({ displayName });
+    showToast({ message: 'Name saved' });
+  });
+  useLeaveConfirmation(isChanged);
+
+  return (
+    <ScreenBody
+      footer={
+        <Footer>
+          <Button
+            label="Save changes"
+            disabled={!isChanged || validationError !== null}
+            busy={saveAction.isBusy}
+            onPress={saveAction.run}
+          />
+        </Footer>
+      }
+    >
+      <TextField
+        label="Name"
+        hint="Senders never see it."
+        autoComplete="name"
+        returnKeyType="done"
+        value={nameInput}
+        error={validationError ?? (saveAction.error && getErrorMessage(saveAction.error))}
+        onChangeText={setNameInput}
+        {...getCounterProps(nameInput, MAX_NAME_LENGTH)}
+      />
+      <Field label="Signs in with">
+        <Text selectable>{account.email ?? 'Apple'}</Text>
+      </Field>
+      <Field label="Time zone" hint="Taken from this phone. Filters, analytics and exports use it.">
+        <Text>{account.timeZone.replaceAll('_', ' ')}</Text>
+      </Field>
+    </ScreenBody>
+  );
+}
