@@ -22,6 +22,9 @@ async function saveStableScreenshot(page: Page, fileName: string) {
 
 /** Saves the current screen in both color schemes at both widths, and checks it with axe. */
 export async function captureScreen(page: Page, name: string) {
+  await page
+    .getByTestId('dev-bar')
+    .evaluateAll((bars) => bars.forEach((bar) => (bar.style.display = 'none')));
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
