@@ -2,7 +2,7 @@ import { hasErrorCode } from './errors';
 import { listSuggestions, type ListSuggestionsData, type Suggestion } from './generated';
 
 export const PAGE_SIZE = 50;
-const MAX_HEAD_PAGE_COUNT = 10;
+export const MAX_HEAD_ROW_COUNT = 10 * PAGE_SIZE;
 
 export type SuggestionQuery = Omit<NonNullable<ListSuggestionsData['query']>, 'cursor' | 'limit'>;
 
@@ -10,11 +10,6 @@ export type SuggestionQuery = Omit<NonNullable<ListSuggestionsData['query']>, 'c
 export interface SuggestionPage {
   items: Suggestion[];
   nextCursor: string | null;
-}
-
-export interface HeadPage extends SuggestionPage {
-  /** Whether unfetched rows may lie between this page and the rows loaded earlier. */
-  hasGap: boolean;
 }
 
 async function fetchPage(
@@ -50,19 +45,27 @@ export async function fetchNonEmptyPage(
   return page;
 }
 
-/** Fetches the first page, extended until it reaches `knownSequence`, the newest loaded row. */
+/** Fetches the first page, extended down to `targetSequence` or to `MAX_HEAD_ROW_COUNT` rows. */
 export async function fetchHeadPage(
   query: SuggestionQuery,
-  knownSequence: number,
+  targetSequence: number,
   signal: AbortSignal,
-): Promise<HeadPage> {
-  const head: HeadPage = { items: [], nextCursor: null, hasGap: true };
-  for (let pageCount = 0; head.hasGap && pageCount < MAX_HEAD_PAGE_COUNT; pageCount += 1) {
-    const { items, nextCursor } = await fetchPage(query, head.nextCursor, signal);
-    const newRowCount = items.filter((row) => row.activitySequence > knownSequence).length;
-    head.items.push(...items);
-    head.nextCursor = nextCursor;
-    head.hasGap = nextCursor !== null && newRowCount === PAGE_SIZE;
+): Promise<SuggestionPage> {
+  let page = await fetchPage(query, null, signal);
+  const items = [...page.items];
+  while (isTruncatedBefore(page, PAGE_SIZE, targetSequence) && items.length < MAX_HEAD_ROW_COUNT) {
+    page = await fetchPage(query, page.nextCursor, signal);
+    items.push(...page.items);
   }
-  return head;
+  return { items, nextCursor: page.nextCursor };
+}
+
+/** Whether `page` was cut off at `maxRowCount` rows before it reached `sequence`. */
+export function isTruncatedBefore(
+  page: SuggestionPage,
+  maxRowCount: number,
+  sequence: number,
+): boolean {
+  const lastRow = page.items[maxRowCount - 1];
+  return page.nextCursor !== null && lastRow !== undefined && lastRow.activitySequence > sequence;
 }

@@ -111,7 +111,7 @@ describe('paging', () => {
     const releaseResponse = server.delayNextResponse('GET /suggestions');
     await runAction(() => void loadNextPage());
 
-    await runAction(() => refreshOwnerData({ resetRange: true }));
+    await runAction(() => refreshOwnerData({ scope: 'firstPage' }));
     await runAction(releaseResponse);
 
     expect(inbox.current).toMatchObject({ rows: rows.slice(0, PAGE_SIZE), hasNextPage: true });

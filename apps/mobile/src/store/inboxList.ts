@@ -1,5 +1,5 @@
 import type { Suggestion } from '../api/generated';
-import type { HeadPage, SuggestionPage, SuggestionQuery } from '../api/suggestionPages';
+import type { SuggestionPage, SuggestionQuery } from '../api/suggestionPages';
 import type { OwnerData } from '../offline/ownerData';
 import { evictSuggestions, mergeSuggestions } from '../offline/suggestionUpdates';
 import {
@@ -27,6 +27,11 @@ export interface InboxList {
   search: string;
   /** Null until the server has responded for these filters; every cached match is then listed. */
   range: LoadedRange | null;
+}
+
+export interface HeadPage extends SuggestionPage {
+  /** Whether unfetched rows may lie between this page and the rows loaded earlier. */
+  hasGap: boolean;
 }
 
 interface MergeResult {

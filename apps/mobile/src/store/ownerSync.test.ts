@@ -66,6 +66,17 @@ test('a deletion event removes a row beyond the first page', async () => {
   expect(inbox.current.rows).toEqual(suggestions.slice(0, -1));
 });
 
+test('a poll updates a row beyond the first page that another device changed', async () => {
+  const suggestions = buildSuggestions(PAGE_SIZE + 1);
+  const { server, inbox } = await renderInboxHooks({ suggestions });
+  await runAction(loadNextPage);
+  server.updateSuggestions(getIds(suggestions).slice(-1), { read: true });
+
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(inbox.current.rows[PAGE_SIZE]?.read).toBe(true);
+});
+
 describe('the owner socket', () => {
   test('authenticates with the session token', async () => {
     await startTestApp();

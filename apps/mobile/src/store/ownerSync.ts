@@ -5,7 +5,12 @@ import { createTimeZoneReporter } from './account';
 import { commitMutation, useCacheStore } from './cache';
 import { clearDeletedBoxFilter } from './inbox';
 import { subscribeToOptimisticData } from './optimisticData';
-import { cancelRefresh, refreshOwnerData, scheduleRefresh } from './refresh';
+import {
+  cancelRefresh,
+  refreshOwnerData,
+  scheduleLoadedRowsRefresh,
+  scheduleRefresh,
+} from './refresh';
 import { subscribeToRefreshTriggers } from './refreshTriggers';
 import { startWriteQueue, useWriteQueueStore } from './writeQueue';
 
@@ -16,7 +21,7 @@ export function startOwnerSync(sessionToken: string): Unsubscribe {
     sessionToken,
     getBoxIds: () => useCacheStore.getState().boxes.map((box) => box.id),
     onChange: scheduleRefresh,
-    // A refresh covers only the top of the list, and a deleted row can be anywhere in it.
+    // An event refreshes only the top of the list, and a deleted row can be anywhere in it.
     onDelete: (ids) => commitMutation((data) => removeSuggestions(data, ids)),
   });
 
@@ -36,7 +41,7 @@ export function startOwnerSync(sessionToken: string): Unsubscribe {
     subscribeToRefreshTriggers(() => {
       socket.reconnect();
       reportTimeZone();
-      scheduleRefresh();
+      scheduleLoadedRowsRefresh();
     }),
   ];
 

@@ -4,7 +4,7 @@ import { getErrorMessage } from '../api/errorMessages';
 import type { ApiError } from '../api/errors';
 import { runQuery } from './cache';
 import { createOwnerStore } from './ownerStores';
-import { commitSnapshot, fetchSnapshot } from './snapshot';
+import { commitSnapshot, fetchSnapshot, type RefreshScope } from './snapshot';
 import { showToast } from './toast';
 
 export const REFRESH_DELAY_MS = 400;
@@ -16,18 +16,19 @@ export const useRefreshStore = createOwnerStore<{ error: ApiError | null }>({ er
 
 let activeController: AbortController | null = null;
 let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+let scheduledScope: RefreshScope = 'newRows';
 
 /**
  * Refetches the account, the boxes, the top of the inbox and the open thread. Supersedes any
  * active or scheduled refresh. Never rejects: a failure is stored in `useRefreshStore`.
  */
-export async function refreshOwnerData({ resetRange = false } = {}): Promise<void> {
+export async function refreshOwnerData({ scope = scheduledScope } = {}): Promise<void> {
   cancelRefresh();
   activeController = new AbortController();
   const { signal } = activeController;
   useRefreshStore.setState({ error: null });
 
-  const error = await runQuery(() => fetchSnapshot(resetRange, signal), commitSnapshot, signal);
+  const error = await runQuery(() => fetchSnapshot(scope, signal), commitSnapshot, signal);
   if (!signal.aborted) {
     activeController = null;
     useRefreshStore.setState({ error });
@@ -46,11 +47,17 @@ export function scheduleRefresh(): void {
   }, REFRESH_DELAY_MS);
 }
 
+export function scheduleLoadedRowsRefresh(): void {
+  scheduledScope = 'loadedRows';
+  scheduleRefresh();
+}
+
 export function cancelRefresh(): void {
   activeController?.abort();
   activeController = null;
   clearTimeout(refreshTimer);
   refreshTimer = undefined;
+  scheduledScope = 'newRows';
 }
 
 /** Props for a `RefreshControl`. Background refreshes do not show its spinner. */
@@ -59,7 +66,7 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => Prom
 
   const onRefresh = useCallback(async () => {
     setRefreshing(true);
-    await refreshOwnerData({ resetRange: true });
+    await refreshOwnerData({ scope: 'firstPage' });
     setRefreshing(false);
     const { error } = useRefreshStore.getState();
     if (error) {

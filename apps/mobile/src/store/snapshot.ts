@@ -1,10 +1,15 @@
 import { type Account, type Box, getAccount, type SuggestionThread } from '../api/generated';
 import { fetchBoxes, fetchThread } from '../api/ownerQueries';
-import { fetchHeadPage, fetchNonEmptyPage, type HeadPage } from '../api/suggestionPages';
+import {
+  fetchHeadPage,
+  fetchNonEmptyPage,
+  isTruncatedBefore,
+  MAX_HEAD_ROW_COUNT,
+} from '../api/suggestionPages';
 import { replaceBoxes } from '../offline/boxUpdates';
 import { evictSuggestions, mergeThread } from '../offline/suggestionUpdates';
 import { useCacheStore } from './cache';
-import { type InboxList, mergeHeadPage, toListQuery } from './inboxList';
+import { type HeadPage, type InboxList, mergeHeadPage, toListQuery } from './inboxList';
 import { useInboxStore } from './inboxState';
 
 /** The owner's visible data. It is fetched and committed together, so rows and counts agree. */
@@ -16,13 +21,20 @@ interface Snapshot {
   thread: SuggestionThread | null;
 }
 
-/** With `resetRange`, the list restarts at its first page and older pages load again on scroll. */
-export async function fetchSnapshot(resetRange: boolean, signal: AbortSignal): Promise<Snapshot> {
-  const { filters, search, range, openThreadId: threadId } = useInboxStore.getState();
+/**
+ * The part of the list that a refresh fetches:
+ * - `newRows`: the first page and any further new rows.
+ * - `loadedRows`: also the later pages, which may have missed an event.
+ * - `firstPage`: the list restarts, and later pages load again on scroll.
+ */
+export type RefreshScope = 'newRows' | 'loadedRows' | 'firstPage';
+
+export async function fetchSnapshot(scope: RefreshScope, signal: AbortSignal): Promise<Snapshot> {
+  const { openThreadId: threadId, ...list } = useInboxStore.getState();
   const [{ data: account }, boxes, headPage, thread] = await Promise.all([
     getAccount({ signal }),
     fetchBoxes(signal),
-    fetchListHead({ filters, search, range: resetRange ? null : range }, signal),
+    fetchListHead(list, scope, signal),
     threadId === null ? null : fetchThread(threadId, signal),
   ]);
   return { account, boxes, headPage, threadId, thread };
@@ -38,10 +50,17 @@ export function commitSnapshot({ account, boxes, headPage, threadId, thread }: S
   useInboxStore.setState({ range: merged.range });
 }
 
-async function fetchListHead(list: InboxList, signal: AbortSignal): Promise<HeadPage> {
+async function fetchListHead(
+  list: InboxList,
+  scope: RefreshScope,
+  signal: AbortSignal,
+): Promise<HeadPage> {
   const query = toListQuery(list);
-  if (list.range === null) {
+  if (list.range === null || scope === 'firstPage') {
     return { ...(await fetchNonEmptyPage(query, null, signal)), hasGap: true };
   }
-  return fetchHeadPage(query, list.range.newestSequence, signal);
+  const { newestSequence, oldestSequence } = list.range;
+  const targetSequence = scope === 'newRows' ? newestSequence : oldestSequence;
+  const page = await fetchHeadPage(query, targetSequence, signal);
+  return { ...page, hasGap: isTruncatedBefore(page, MAX_HEAD_ROW_COUNT, newestSequence) };
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { buildSuggestion } from '../../test/factories';
-import { buildErrorResponse } from '../../test/httpStub';
+import { buildErrorResponse, StubResponse } from '../../test/httpStub';
 import { renderInboxHooks } from '../../test/renderInboxHooks';
 import { advanceTime, getToast, runAction } from '../../test/testApp';
 import { sendReply } from './replies';
@@ -81,6 +81,16 @@ test('a 5xx is retried with exponential backoff while the change stays shown', a
 
   expect(server.getRequests('PATCH /suggestions')).toHaveLength(4);
   expect(inbox.current.rows[0]?.starred).toBe(true);
+});
+
+test('a reconnect does not shorten the backoff', async () => {
+  const { server } = await renderInboxHooks({ suggestions });
+  server.on('PATCH /suggestions', () => new StubResponse(502, 'Bad Gateway'));
+
+  await starRow();
+  await advanceTime(1_000 + 2_000 + 4_000);
+
+  expect(server.getRequests('PATCH /suggestions')).toHaveLength(4);
 });
 
 test('a 429 is retried once per retryAfterSeconds', async () => {

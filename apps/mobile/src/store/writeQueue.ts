@@ -59,7 +59,7 @@ export async function sendUnqueued(send: () => Promise<OwnerDataUpdate>): Promis
 }
 
 export function startWriteQueue(): Unsubscribe {
-  const unsubscribe = subscribeToReconnect(resumeQueue);
+  const unsubscribe = subscribeToReconnect(flushQueue);
   flushQueue();
   return () => {
     unsubscribe();
