@@ -3,10 +3,20 @@
 from unsaid.access.client import ClientIdentity
 from unsaid.access.schemas import AccessGrant
 from unsaid.access.tokens import create_access_token
+from unsaid.boxes.models import Box
 from unsaid.boxes.passwords import is_password_correct
 from unsaid.boxes.public import get_active_box
 from unsaid.core.context import Context
 from unsaid.core.errors import ApiError, ErrorCode
+
+_IP_ADDRESS_SCOPE = "password_ip"
+_CONNECTION_SCOPE = "password"
+
+
+async def check_password_lock(context: Context, box: Box, client: ClientIdentity) -> None:
+    """Raise password_locked if `client` is locked out of `box`, without counting an attempt."""
+    await context.limiter.check_password_lock(_IP_ADDRESS_SCOPE, box.id, client.ip_address)
+    await context.limiter.check_password_lock(_CONNECTION_SCOPE, box.id, client.connection_key)
 
 
 async def verify_password(
@@ -19,10 +29,10 @@ async def verify_password(
     limiter, limits = context.limiter, context.settings.rate_limits
     async with (
         limiter.count_password_attempt(
-            limits.wrong_passwords_per_ip_address, "password_ip", box.id, client.ip_address
+            limits.wrong_passwords_per_ip_address, _IP_ADDRESS_SCOPE, box.id, client.ip_address
         ),
         limiter.count_password_attempt(
-            limits.wrong_passwords_per_connection, "password", box.id, client.connection_key
+            limits.wrong_passwords_per_connection, _CONNECTION_SCOPE, box.id, client.connection_key
         ) as remaining_attempts,
     ):
         # The owner may have removed the password since the form was loaded.

@@ -37,7 +37,7 @@ def create_access_token(keyring: Keyring, box: Box, email_claims: EmailClaims | 
     }
     if email_claims:
         claims |= {"jti": str(email_claims.jti), "domain": email_claims.domain}
-    return jwt.encode(claims, keyring.get_key(KeyPurpose.ACCESS_TOKEN), _ALGORITHM)
+    return jwt.encode(claims, _get_signing_key(keyring), _ALGORITHM)
 
 
 def require_password_access(keyring: Keyring, box: Box, access_token: str | None) -> None:
@@ -78,12 +78,16 @@ def _decode_claims(keyring: Keyring, box: Box, access_token: str | None) -> dict
     try:
         return jwt.decode(
             access_token or "",
-            keyring.get_key(KeyPurpose.ACCESS_TOKEN),
+            _get_signing_key(keyring),
             algorithms=[_ALGORITHM],
             audience=_compute_audience(keyring, box),
         )
     except jwt.InvalidTokenError:
         return {}
+
+
+def _get_signing_key(keyring: Keyring) -> jwt.Key:
+    return jwt.Key.from_secret(keyring.get_key(KeyPurpose.ACCESS_TOKEN), _ALGORITHM)
 
 
 def _compute_audience(keyring: Keyring, box: Box) -> str:

@@ -16,18 +16,30 @@ from unsaid.core.clock import floor_to_hour, get_current_time
 from unsaid.core.context import Context
 from unsaid.core.encryption import BoxCipher, EncryptedField, hash_token
 from unsaid.core.errors import ApiError, ErrorCode
+from unsaid.submissions.activity import select_next_sequence
 from unsaid.submissions.content import decrypt_body, decrypt_display_name
 from unsaid.submissions.counters import count_submission
 from unsaid.submissions.models import Moderation, Suggestion
 from unsaid.submissions.schemas import SuggestionCreate, SuggestionReceipt
 
 # Built once, because every submission runs them.
-_SELECT_ORIGINAL = select(Suggestion).where(Suggestion.reply_token_hash == bindparam("token_hash"))
+_SELECT_SUGGESTION_ID = select(Suggestion.id).where(
+    Suggestion.reply_token_hash == bindparam("token_hash")
+)
 _INSERT_SUGGESTION = (
     insert(Suggestion)
+    .values(
+        owner_id=bindparam("owner_id"),
+        activity_sequence=select_next_sequence(bindparam("owner_id")),
+    )
     .on_conflict_do_nothing(index_elements=[Suggestion.reply_token_hash])
     .returning(Suggestion.id)
 )
+
+
+class ReplyTokenConflictError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.REPLY_TOKEN_CONFLICT, "replyToken belongs to another text.")
 
 
 async def submit_suggestion(
@@ -37,13 +49,11 @@ async def submit_suggestion(
     published = await get_published_box(context, slug)
     box_id = published.box.id
     cipher = context.keyring.get_box_cipher(box_id, published.box.wrapped_key)
-    if receipt := await _find_original_receipt(context, box_id, cipher, content):
-        return receipt
     try:
         suggestion_id = await _create_suggestion(context, published, cipher, content, client)
     except ApiError:
         await context.session.rollback()
-        # The original request may have committed while this one was in progress.
+        # Any refusal can be a replay: a concurrent original may have taken the last slot.
         if receipt := await _find_original_receipt(context, box_id, cipher, content):
             return receipt
         raise
@@ -55,16 +65,15 @@ async def _find_original_receipt(
     context: Context, box_id: UUID, cipher: BoxCipher, content: SuggestionCreate
 ) -> SuggestionReceipt | None:
     original = await context.session.scalar(
-        _SELECT_ORIGINAL, {"token_hash": hash_token(content.reply_token)}
+        select(Suggestion).where(Suggestion.reply_token_hash == hash_token(content.reply_token))
     )
-    if original is None:
-        return None
     if (
-        original.box_id != box_id
+        original is None
+        or original.box_id != box_id
         or decrypt_body(cipher, original) != content.body
         or decrypt_display_name(cipher, original) != content.display_name
     ):
-        raise ApiError(ErrorCode.REPLY_TOKEN_CONFLICT, "replyToken belongs to another text.")
+        return None
     return SuggestionReceipt(suggestion_id=original.id)
 
 
@@ -76,6 +85,12 @@ async def _create_suggestion(
     client: ClientIdentity,
 ) -> UUID:
     box = published.box
+    connection = await context.session.connection()
+    # First, so that a replay is not counted by the rate limiter.
+    if await connection.scalar(
+        _SELECT_SUGGESTION_ID, {"token_hash": hash_token(content.reply_token)}
+    ):
+        raise ReplyTokenConflictError
     require_active_state(published, box.submission_count, published.usage_count)
     email_claims = verify_access_token(context.keyring, box, content.access_token)
     _check_optional_fields(box, content)
@@ -85,9 +100,8 @@ async def _create_suggestion(
     created_at = floor_to_hour(get_current_time(), published.time_zone)
     columns = _build_metadata(box, content, email_claims, created_at)
     columns |= _encrypt_content(cipher, suggestion_id, content)
-    connection = await context.session.connection()
     if await connection.scalar(_INSERT_SUGGESTION, columns) is None:
-        raise ApiError(ErrorCode.REPLY_TOKEN_CONFLICT, "replyToken is already in use.")
+        raise ReplyTokenConflictError
     if email_claims:
         await spend_access_token(context.session, email_claims.jti, created_at)
     # Last, because other submissions to the box wait from here until the commit.

@@ -14,9 +14,10 @@ from unsaid.core.encryption import BoxCipher, hash_token
 from unsaid.core.errors import ApiError, ErrorCode
 from unsaid.plans.limits import has_feature
 from unsaid.plans.schemas import PlanFeature
+from unsaid.submissions.activity import select_next_sequence
 from unsaid.submissions.content import decrypt_body, decrypt_display_name
 from unsaid.submissions.messages import add_message, list_messages
-from unsaid.submissions.models import ACTIVITY_SEQUENCE, MessageAuthor, Moderation, Suggestion
+from unsaid.submissions.models import MessageAuthor, Moderation, Suggestion
 from unsaid.submissions.reply_tokens import parse_reply_token
 from unsaid.submissions.schemas import Message, MessageCreate, PublicThread
 
@@ -110,7 +111,7 @@ def _record_follow_up(thread: Thread, body: str, created_at: datetime) -> None:
     suggestion.awaiting_reply = True
     suggestion.has_follow_up = True
     suggestion.last_activity_at = created_at
-    suggestion.activity_sequence = ACTIVITY_SEQUENCE.next_value()
+    suggestion.activity_sequence = select_next_sequence(suggestion.owner_id)
     is_visible = suggestion.moderation is Moderation.VISIBLE
     if is_visible and find_blocked_words(thread.box.blocked_words, body):
         suggestion.moderation = Moderation.FLAGGED
