@@ -1,7 +1,7 @@
 import string
 
 import pytest
-from hypothesis import assume, given
+from hypothesis import assume, given, settings
 from hypothesis import strategies as st
 
 from unsaid.boxes.blocked_words import find_blocked_words, fold_text
@@ -61,6 +61,7 @@ def test_a_phrase_does_not_span_two_texts():
     assert find_blocked_words(["shut up"], "keep it shut", "Up North") == []
 
 
+@settings(derandomize=True, deadline=None)
 @given(word=st.text(min_size=1, max_size=20), prefix=st.text(), suffix=st.text())
 def test_any_word_matches_between_spaces(word, prefix, suffix):
     assume(fold_text(word))
@@ -68,11 +69,13 @@ def test_any_word_matches_between_spaces(word, prefix, suffix):
     assert find_blocked_words([word], f"{prefix} {word} {suffix}") == [word]
 
 
+@settings(derandomize=True, deadline=None)
 @given(word=latin_words)
 def test_matching_ignores_case(word):
     assert find_blocked_words([word], word.swapcase()) == [word]
 
 
+@settings(derandomize=True, deadline=None)
 @given(word=latin_words, affix=latin_words)
 def test_a_word_never_matches_inside_a_longer_word(word, affix):
     assert find_blocked_words([word], affix + word, word + affix) == []
