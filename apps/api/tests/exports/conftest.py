@@ -1,0 +1,13 @@
+import pytest
+
+from unsaid.plans.models import Plan
+
+
+@pytest.fixture
+def owner(factory):
+    return factory.create_owner(plan=Plan.PRO)
+
+
+@pytest.fixture
+def box(factory, owner):
+    return factory.create_box(owner)
