@@ -111,7 +111,9 @@ def test_delete_refunds_no_submission(client, headers, factory, owner, delete_su
     assert client.get("/account", headers=headers).json()["usage"]["submissionCount"] == 1
 
 
-@pytest.mark.parametrize(("id_count", "status_code"), [(MAX_BULK_IDS, 204), (MAX_BULK_IDS + 1, 422)])
+@pytest.mark.parametrize(
+    ("id_count", "status_code"), [(MAX_BULK_IDS, 204), (MAX_BULK_IDS + 1, 422)]
+)
 def test_id_count_is_limited(client, headers, id_count, status_code):
     body = {"ids": [str(uuid4()) for _ in range(id_count)], "read": True}
 

@@ -37,7 +37,9 @@ def send_reply(client, headers):
 @pytest.fixture
 def send_follow_up(client):
     return lambda body: client.post(
-        "/public/thread/messages", json={"id": str(uuid4()), "body": body}, headers=SUBMITTER_HEADERS
+        "/public/thread/messages",
+        json={"id": str(uuid4()), "body": body},
+        headers=SUBMITTER_HEADERS,
     )
 
 
