@@ -45,7 +45,9 @@ def test_reply_notifies_both_sides_once(
 def test_follow_up_notifies_the_owner(live_client, reply_token, suggestion, owner_socket):
     content = {"id": str(uuid4()), "body": "Any news?"}
 
-    live_client.post("/public/thread/messages", json=content, headers={"X-Reply-Token": reply_token})
+    live_client.post(
+        "/public/thread/messages", json=content, headers={"X-Reply-Token": reply_token}
+    )
 
     assert owner_socket.list_events() == [
         ("message:new", {"suggestionId": str(suggestion.id), "messageId": content["id"]})
