@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Sequence
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Sequence, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from unsaid.core.database import Model
@@ -29,12 +29,32 @@ class MessageAuthor(StrEnum):
     SUBMITTER = auto()
 
 
+def _create_inbox_index(name: str, *filter_columns: str) -> Index:
+    # With created_at last, a date filter skips newer rows without reading the table.
+    columns = ("owner_id", "moderation", *filter_columns, "activity_sequence", "created_at")
+    return Index(f"ix_suggestions_inbox_{name}", *columns)
+
+
 class Suggestion(Model):
     __tablename__ = "suggestions"
     __table_args__ = (
-        Index(None, "owner_id", "moderation", "activity_sequence"),
+        # One index per inbox filter, so that a rare value is found without a scan.
+        _create_inbox_index("all"),
+        _create_inbox_index("category", "category"),
+        _create_inbox_index("read", "read"),
+        _create_inbox_index("starred", "starred"),
+        _create_inbox_index("status", "resolution_status"),
+        _create_inbox_index("replied", "replied"),
+        _create_inbox_index("awaiting_reply", "awaiting_reply"),
         Index(None, "box_id", "moderation", "activity_sequence"),
-        Index(None, "owner_id", "created_at"),
+        Index(
+            "ix_suggestions_unread",
+            "box_id",
+            "moderation",
+            "activity_sequence",
+            postgresql_where=text("NOT read"),
+        ),
+        Index(None, "owner_id", "created_at", "id"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

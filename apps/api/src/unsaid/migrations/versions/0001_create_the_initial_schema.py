@@ -236,16 +236,59 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_suggestions_owner_id_created_at"),
+        "ix_suggestions_inbox_all",
         "suggestions",
-        ["owner_id", "created_at"],
+        ["owner_id", "moderation", "activity_sequence", "created_at"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_suggestions_owner_id_moderation_activity_sequence"),
+        "ix_suggestions_inbox_awaiting_reply",
         "suggestions",
-        ["owner_id", "moderation", "activity_sequence"],
+        ["owner_id", "moderation", "awaiting_reply", "activity_sequence", "created_at"],
         unique=False,
+    )
+    op.create_index(
+        "ix_suggestions_inbox_category",
+        "suggestions",
+        ["owner_id", "moderation", "category", "activity_sequence", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_suggestions_inbox_read",
+        "suggestions",
+        ["owner_id", "moderation", "read", "activity_sequence", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_suggestions_inbox_replied",
+        "suggestions",
+        ["owner_id", "moderation", "replied", "activity_sequence", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_suggestions_inbox_starred",
+        "suggestions",
+        ["owner_id", "moderation", "starred", "activity_sequence", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_suggestions_inbox_status",
+        "suggestions",
+        ["owner_id", "moderation", "resolution_status", "activity_sequence", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_suggestions_owner_id_created_at_id"),
+        "suggestions",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_suggestions_unread",
+        "suggestions",
+        ["box_id", "moderation", "activity_sequence"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
     )
     op.create_table(
         "verification_attempts",
@@ -300,9 +343,16 @@ def downgrade() -> None:
     op.drop_table("messages")
     op.drop_table("verification_attempts")
     op.drop_index(
-        op.f("ix_suggestions_owner_id_moderation_activity_sequence"), table_name="suggestions"
+        "ix_suggestions_unread", table_name="suggestions", postgresql_where=sa.text("NOT read")
     )
-    op.drop_index(op.f("ix_suggestions_owner_id_created_at"), table_name="suggestions")
+    op.drop_index(op.f("ix_suggestions_owner_id_created_at_id"), table_name="suggestions")
+    op.drop_index("ix_suggestions_inbox_status", table_name="suggestions")
+    op.drop_index("ix_suggestions_inbox_starred", table_name="suggestions")
+    op.drop_index("ix_suggestions_inbox_replied", table_name="suggestions")
+    op.drop_index("ix_suggestions_inbox_read", table_name="suggestions")
+    op.drop_index("ix_suggestions_inbox_category", table_name="suggestions")
+    op.drop_index("ix_suggestions_inbox_awaiting_reply", table_name="suggestions")
+    op.drop_index("ix_suggestions_inbox_all", table_name="suggestions")
     op.drop_index(
         op.f("ix_suggestions_box_id_moderation_activity_sequence"), table_name="suggestions"
     )
