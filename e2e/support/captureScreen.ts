@@ -11,9 +11,13 @@ const VIEWPORTS = [
 /** Leaves out axe's best-practice rules, which concern web page landmarks that a phone lacks. */
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+export function getScreenshotPath(fileName: string) {
+  return path.join(OUTPUT_DIRECTORY, fileName);
+}
+
 /** Overwrites `fileName` until two screenshots in a row are equal, so that motion has ended. */
 async function saveStableScreenshot(page: Page, fileName: string) {
-  const options = { path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' } as const;
+  const options = { path: getScreenshotPath(fileName), animations: 'disabled' } as const;
   await expect(async () => {
     const previousImage = await page.screenshot(options);
     expect(previousImage.equals(await page.screenshot(options))).toBe(true);

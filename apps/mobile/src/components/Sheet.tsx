@@ -53,10 +53,12 @@ export function Sheet({
   const bottomSheetRef = useRef<ComponentRef<typeof BottomSheet>>(null);
   const resolveCloseRef = useRef<() => void>(null);
   const [isOpen, setIsOpen] = useState(false);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const maxHeight = useWindowDimensions().height - insets.top - spacing.section;
-  const height = Math.min(Math.ceil(HANDLE_AREA_HEIGHT + contentHeight + footerHeight), maxHeight);
+  const naturalHeight = HANDLE_AREA_HEIGHT + headerHeight + contentHeight + footerHeight;
+  const height = Math.min(Math.ceil(naturalHeight), maxHeight);
 
   // The library animates to `height` only inside open(), so call it again after each measurement.
   useEffect(() => {
@@ -109,18 +111,23 @@ export function Sheet({
         onDismiss: handleDismiss,
       }}
     >
+      <Row
+        gap="md"
+        justify="space-between"
+        style={styles.header}
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {titleAction}
+      </Row>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         onAccessibilityEscape={closeSheet}
         onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
       >
-        <Row gap="md" justify="space-between" style={styles.header}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {titleAction}
-        </Row>
         <View style={padded && styles.paddedContent}>{children}</View>
       </ScrollView>
       <View

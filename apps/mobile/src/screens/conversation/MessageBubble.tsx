@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Column, Text } from '../../components';
+import { UNREADABLE_BODY_TEXT } from '../../format/suggestions';
 import { createStyles, radius, spacing } from '../../theme';
-import { UNREADABLE_BODY_TEXT } from './SuggestionBody';
 
 interface MessageBubbleProps {
   body: string | null;

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '../../components';
+import { UNREADABLE_BODY_TEXT } from '../../format/suggestions';
 import { countCharacters } from '../../format/text';
 
 const MAX_TITLE_LENGTH = 140;
-
-/** Shown in place of a `body` that the server could not decrypt. */
-export const UNREADABLE_BODY_TEXT = 'This text could not be opened.';
 
 export function SuggestionBody({ body }: { body: string | null }): ReactElement {
   if (body === null) return <Text color="textSecondary">{UNREADABLE_BODY_TEXT}</Text>;

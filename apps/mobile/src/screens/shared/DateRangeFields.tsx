@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Column, Row, SelectField } from '../../components';
 import { formatDate, formatIsoDate } from '../../format/dates';
 import { getServices } from '../../services';
-import type { DateRange } from '../../store/inboxFilters';
+import type { DateRange } from '../../store/periods';
 
 interface DateRangeFieldsProps {
   range: DateRange;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  Chip,
   Field,
   type Option,
   SegmentedControl,
@@ -18,9 +19,9 @@ import { useMatchCount } from '../../../store/inboxCounts';
 import { DEFAULT_FILTERS, type InboxFilters } from '../../../store/inboxFilters';
 import { spacing } from '../../../theme';
 import { RESOLUTION_STATUS_OPTIONS } from '../../conversation/resolutionStatuses';
-import { DateFilterField } from './DateFilterField';
+import { PeriodField } from '../../shared/PeriodField';
+import { CategoryField } from './CategoryField';
 import { OptionalChoiceField } from './OptionalChoiceField';
-import { useCategories } from './useCategories';
 
 const MODERATION_OPTIONS: Option<Moderation>[] = [
   { value: 'visible', label: 'Inbox' },
@@ -42,8 +43,6 @@ interface FilterSheetProps {
 }
 
 export function FilterSheet({ ref, filters, onChange }: FilterSheetProps): ReactElement {
-  const categories = useCategories(filters.boxId);
-
   function updateFilters(changes: Partial<InboxFilters>): void {
     onChange({ ...filters, ...changes });
   }
@@ -76,21 +75,29 @@ export function FilterSheet({ ref, filters, onChange }: FilterSheetProps): React
           onChange={(read) => updateFilters({ read })}
         />
       </Field>
-      {categories.length > 0 && (
-        <OptionalChoiceField
-          label="Category"
-          options={categories.map((category) => ({ value: category, label: category }))}
-          value={filters.category}
-          onChange={(category) => updateFilters({ category })}
-        />
-      )}
+      <CategoryField
+        boxId={filters.boxId}
+        category={filters.category}
+        onChange={(category) => updateFilters({ category })}
+      />
       <OptionalChoiceField
         label="Status"
         options={RESOLUTION_STATUS_OPTIONS}
         value={filters.resolutionStatus}
         onChange={(resolutionStatus) => updateFilters({ resolutionStatus })}
       />
-      <DateFilterField date={filters.date} onChange={(date) => updateFilters({ date })} />
+      <PeriodField
+        label="Date"
+        presets={['last7Days', 'last30Days']}
+        period={filters.date}
+        onChange={(date) => updateFilters({ date })}
+      >
+        <Chip
+          label="Any"
+          selected={filters.date === undefined}
+          onPress={() => updateFilters({ date: undefined })}
+        />
+      </PeriodField>
       <View style={styles.toggles}>
         <ToggleRow
           title="Starred only"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Chip, ChipGroup, Field, type Option } from '../../../components';
 
@@ -7,6 +7,8 @@ interface OptionalChoiceFieldProps<Value> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
+  /** Chips that follow the options. */
+  children?: ReactNode;
 }
 
 /** Chips of which at most one is selected. Pressing the selected chip clears it. */
@@ -15,6 +17,7 @@ export function OptionalChoiceField<Value>({
   options,
   value,
   onChange,
+  children,
 }: OptionalChoiceFieldProps<Value>): ReactElement {
   return (
     <Field label={label}>
@@ -27,6 +30,7 @@ export function OptionalChoiceField<Value>({
             onPress={() => onChange(option.value === value ? undefined : option.value)}
           />
         ))}
+        {children}
       </ChipGroup>
     </Field>
   );

@@ -1,8 +1,6 @@
-import { formatDate } from '../../../format/dates';
 import { DEFAULT_FILTERS, type InboxFilters } from '../../../store/inboxFilters';
+import { formatPeriod } from '../../../store/periods';
 import { RESOLUTION_STATUS_LABELS } from '../../conversation/resolutionStatuses';
-
-export const DATE_PRESET_LABELS = { last7Days: '7 days', last30Days: '30 days' };
 
 export interface ActiveFilter {
   name: keyof InboxFilters;
@@ -57,7 +55,7 @@ export function listActiveFilters({
       label: resolutionStatus && RESOLUTION_STATUS_LABELS[resolutionStatus].label,
     },
     { name: 'awaitingReply', label: awaitingReply && 'Waiting for a reply' },
-    { name: 'date', label: date && formatDateFilter(date) },
+    { name: 'date', label: date && formatPeriod(date) },
   ];
   return candidates.filter((candidate): candidate is ActiveFilter => Boolean(candidate.label));
 }
@@ -65,10 +63,4 @@ export function listActiveFilters({
 function areFiltersEqual(left: InboxFilters, right: InboxFilters): boolean {
   const names = Object.keys({ ...left, ...right }) as (keyof InboxFilters)[];
   return names.every((name) => left[name] === right[name]);
-}
-
-function formatDateFilter(date: NonNullable<InboxFilters['date']>): string {
-  if (typeof date === 'string') return DATE_PRESET_LABELS[date];
-  if (date.startDate === date.endDate) return formatDate(date.startDate);
-  return `${formatDate(date.startDate)} to ${formatDate(date.endDate)}`;
 }

@@ -7,9 +7,12 @@ import { View } from 'react-native';
 import type { Suggestion } from '../../../api/generated';
 import { Badge, Column, Icon, Row, Text } from '../../../components';
 import { formatHour, formatRelativeDay } from '../../../format/dates';
+import {
+  NO_CATEGORY_LABEL,
+  RESOLUTION_STATUS_NAMES,
+  UNREADABLE_BODY_TEXT,
+} from '../../../format/suggestions';
 import { createStyles } from '../../../theme';
-import { RESOLUTION_STATUS_LABELS } from '../../conversation/resolutionStatuses';
-import { UNREADABLE_BODY_TEXT } from '../../conversation/SuggestionBody';
 
 interface RowContentProps {
   suggestion: Suggestion;
@@ -26,7 +29,7 @@ export function RowContent({ suggestion, boxQuestion }: RowContentProps): ReactE
     <Column fill gap="xs">
       <Row gap="xs">
         <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.fill}>
-          {category ?? 'No category'}
+          {category ?? NO_CATEGORY_LABEL}
         </Text>
         {starred && (
           <View role="img" aria-label="Starred">
@@ -83,7 +86,7 @@ function ProgressLabel({
     <Row gap="xs">
       {replied && <Icon icon={Reply} size="sm" color="tint" />}
       <Text variant="caption" color="tint">
-        {resolutionStatus === 'open' ? 'Replied' : RESOLUTION_STATUS_LABELS[resolutionStatus].label}
+        {resolutionStatus === 'open' ? 'Replied' : RESOLUTION_STATUS_NAMES[resolutionStatus]}
       </Text>
     </Row>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { BoxIllustration } from '../../../brand/BoxIllustration';
 import { AppBar, EmptyState, Screen, ScreenBody } from '../../../components';
@@ -14,6 +15,9 @@ import { ThreadActions } from './ThreadActions';
 import { ThreadHeader } from './ThreadHeader';
 import { ThreadMessages } from './ThreadMessages';
 
+/** Below this width the title does not fit beside the four actions. */
+const MIN_TITLE_WINDOW_WIDTH = 340;
+
 export function SuggestionThreadScreen({
   navigation,
   route,
@@ -21,12 +25,14 @@ export function SuggestionThreadScreen({
   const { suggestionId } = route.params;
   const thread = useThread(suggestionId);
   const { suggestion } = thread;
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <Screen>
       <OfflineBanner />
       <AppBar
-        title="Suggestion"
+        title={width >= MIN_TITLE_WINDOW_WIDTH * fontScale ? 'Suggestion' : undefined}
+        divider
         onBack={navigation.goBack}
         iconButtons={suggestion && <ThreadActions suggestion={suggestion} />}
       />

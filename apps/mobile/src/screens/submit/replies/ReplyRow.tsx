@@ -7,7 +7,7 @@ import type { Draft } from '../../../store/submitter/drafts';
 import { hasNewReply, type SavedReply } from '../../../store/submitter/savedReplies';
 import { createStyles, spacing } from '../../../theme';
 import { RESOLUTION_STATUS_LABELS } from '../../conversation/resolutionStatuses';
-import { UNREADABLE_BODY_TEXT } from '../../conversation/SuggestionBody';
+import { UNREADABLE_BODY_TEXT } from '../../../format/suggestions';
 import { formatThreadActivity } from './replyMessages';
 
 const DELETED_STATUS: StatusLabelProps = { label: 'Deleted', color: 'danger' };
