@@ -1,6 +1,6 @@
 import type { Request } from '@playwright/test';
 
-import { createBox, createOwner, generateEmail, sendReply } from '../support/api';
+import { createBox, createOwner, sendReply } from '../support/api';
 import { getButton, getField } from '../support/app';
 import { API_URL } from '../support/environment';
 import { EXTREMES } from '../support/sampleData';

@@ -6,9 +6,10 @@ from pydantic import BaseModel, Field
 
 from unsaid.access.client import ClientIdentity
 from unsaid.access.email_codes import request_email_code, verify_email_code
-from unsaid.access.passwords import verify_password
+from unsaid.access.passwords import check_password_lock, verify_password
 from unsaid.access.schemas import EmailCodeRequest, EmailCodeVerification, PasswordVerification
 from unsaid.boxes.models import EmailMode
+from unsaid.boxes.public import get_active_box
 from unsaid.boxes.schemas import PublicBox
 from unsaid.core.context import Context
 from unsaid.core.errors import ApiError, ErrorCode
@@ -33,7 +34,7 @@ class SubmitStep(StrEnum):
 class SubmitAction(StrEnum):
     """The value of the button that was pressed."""
 
-    RESTART = auto()
+    START = auto()
     VERIFY_PASSWORD = auto()
     REQUEST_CODE = auto()
     RESEND_CODE = auto()
@@ -45,7 +46,7 @@ class SubmitAction(StrEnum):
 class SubmitForm(BaseModel):
     """The fields as typed. The API's schemas validate them, so a refusal can show them again."""
 
-    action: SubmitAction = SubmitAction.RESTART
+    action: SubmitAction = SubmitAction.START
     reply_token: str = Field(default_factory=generate_reply_token)
     channel_token: str | None = None
     access_token: str | None = None
@@ -68,6 +69,7 @@ _STEPS_BY_ERROR_CODE = {
     ErrorCode.REPLY_TOKEN_CONFLICT: SubmitStep.ALREADY_SENT,
 }
 _STEPS_BY_REFUSED_ACTION = {
+    SubmitAction.START: SubmitStep.PASSWORD,
     SubmitAction.VERIFY_PASSWORD: SubmitStep.PASSWORD,
     SubmitAction.REQUEST_CODE: SubmitStep.EMAIL,
     SubmitAction.RESEND_CODE: SubmitStep.CODE,
@@ -100,8 +102,8 @@ async def _run_action(
     context: Context, box: PublicBox, form: SubmitForm, client: ClientIdentity
 ) -> SubmitStep:
     match form.action:
-        case SubmitAction.RESTART:
-            return list_steps(box)[0]
+        case SubmitAction.START:
+            return await _get_first_step(context, box, client)
         case SubmitAction.VERIFY_PASSWORD:
             password = PasswordVerification.model_validate(form).password
             grant = await verify_password(context, box.slug, password, client)
@@ -123,6 +125,14 @@ async def _run_action(
             suggestion = SuggestionCreate.model_validate(form)
             await submit_suggestion(context, box.slug, suggestion, client)
             return SubmitStep.SENT
+
+
+async def _get_first_step(context: Context, box: PublicBox, client: ClientIdentity) -> SubmitStep:
+    # A first visit has no cookie yet, and must not get the lock of cookieless clients nearby.
+    if box.has_password and client.connection_id:
+        published = await get_active_box(context, box.slug)
+        await check_password_lock(context, published.box, client)
+    return list_steps(box)[0]
 
 
 def _get_step_after_password(box: PublicBox) -> SubmitStep:

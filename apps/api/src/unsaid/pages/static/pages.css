@@ -102,7 +102,7 @@ body {
 }
 
 .headline {
-  font-size: 1.875rem;
+  font-size: min(1.875rem, 14vw);
   line-height: 1.13;
   letter-spacing: -0.03em;
 }
@@ -162,6 +162,13 @@ body {
   gap: 8px;
 }
 
+.spread-row {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: 16px;
+}
+
 /* Top bar */
 
 .top-bar {
@@ -176,6 +183,11 @@ body {
   right: var(--page-margin);
 }
 
+/* The viewport units keep the link clear of the wordmark at large text sizes. */
+.page-nav .text-button {
+  font-size: min(1rem, 5vw);
+}
+
 .page-nav:has([aria-current]) {
   --tint: #f4eedf;
   left: var(--page-margin);
@@ -185,7 +197,7 @@ body {
   display: flex;
   align-items: center;
   gap: 8px;
-  font: 700 1.1875rem/1 var(--font-heading);
+  font: 700 min(1.1875rem, 6vw) / 1 var(--font-heading);
   letter-spacing: -0.02em;
 }
 
@@ -388,13 +400,6 @@ body {
   color: var(--danger);
 }
 
-.button-row {
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: space-between;
-  column-gap: 24px;
-}
-
 /* Fields */
 
 .field {
@@ -411,10 +416,13 @@ body {
   padding: 0;
 }
 
-.field-hint {
+.field fieldset .field-hint {
   position: absolute;
   top: 0;
   right: 0;
+}
+
+.field-hint {
   line-height: 1rem;
   font-variant-numeric: tabular-nums;
 }
@@ -501,8 +509,8 @@ body {
 
 /* A radio button cannot be unchecked, so an empty option covers the hint once one is chosen. */
 .chip-clear {
-  top: -20px;
   display: none;
+  margin-top: -20px;
   padding: 20px 0 8px 32px;
   background: var(--background);
   color: var(--tint);

@@ -18,7 +18,7 @@
   </div>
   <div class="stack-tight">
     {{ forms.render_submit_button("verify_code", "Continue") }}
-    <div class="button-row">
+    <div class="spread-row">
       {{ forms.render_submit_button("resend_code", "Send a new code", "text-button") }}
       {{ forms.render_submit_button("change_email", "Use another address", "text-button") }}
     </div>

@@ -15,5 +15,5 @@
       You can try again when this time is up. Ask whoever shared this box for the password.
     </p>
   </div>
-  {{ forms.render_submit_button("restart", "Try again", "button") }}
+  {{ forms.render_submit_button("start", "Try again", "button") }}
 {% endblock %}

@@ -11,6 +11,13 @@
   {%- if name in field_messages %} aria-invalid="true" aria-describedby="{{ name }}-error" autofocus{% endif %}
 {%- endmacro %}
 
+{% macro render_field_header(name, label, hint) %}
+  <div class="spread-row">
+    <label class="label" for="{{ name }}">{{ label }}</label>
+    {% if hint %}<span class="caption field-hint">{{ hint }}</span>{% endif %}
+  </div>
+{% endmacro %}
+
 {% macro render_field_error(name) %}
   {% if name in field_messages %}
     <p class="caption field-error" id="{{ name }}-error" role="alert">{{ field_messages[name] }}</p>
@@ -20,8 +27,7 @@
 {# Extra keyword arguments become attributes of the input. #}
 {% macro render_input(name, label, hint=none) %}
   <div class="field stack-tight">
-    <label class="label" for="{{ name }}">{{ label }}</label>
-    {% if hint %}<span class="caption field-hint">{{ hint }}</span>{% endif %}
+    {{ render_field_header(name, label, hint) }}
     <input class="input" {{ render_control_attributes(name) }}{{ kwargs | xmlattr }}>
     {{ render_field_error(name) }}
   </div>
@@ -30,8 +36,7 @@
 {# There is no maxlength attribute: it counts UTF-16 units and silently truncates a paste. #}
 {% macro render_text_area(name, label, placeholder, rows, max_length) %}
   <div class="field stack-tight">
-    <label class="label" for="{{ name }}">{{ label }}</label>
-    <span class="caption field-hint">Up to {{ "{:,}".format(max_length) }} characters</span>
+    {{ render_field_header(name, label, "Up to {:,} characters".format(max_length)) }}
     <textarea class="input" {{ render_control_attributes(name) }} rows="{{ rows }}" dir="auto"
       placeholder="{{ placeholder }}" data-max-length="{{ max_length }}">{{ form[name] }}</textarea>
     {{ render_field_error(name) }}

@@ -1,11 +1,10 @@
 {% extends "layouts/split.html" %}
 {% import "macros/forms.html" as forms with context %}
 {% from "macros/cards.html" import render_fact, render_fact_card, render_unsent_text %}
-{% from "macros/icons.html" import render_icon %}
 {% from "macros/illustrations.html" import render_open_box %}
 
 {% block title %}Check for replies{% endblock %}
-{% block nav_link %}<a class="text-button" href="/replies" aria-current="page">{{ render_icon("reply") }}Replies</a>{% endblock %}
+{% block nav_link %}<a class="text-button" href="/replies" aria-current="page">My replies</a>{% endblock %}
 
 {% block hero %}
   {{ render_open_box("desktop-only") }}
