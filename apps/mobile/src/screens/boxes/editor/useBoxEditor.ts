@@ -64,15 +64,16 @@ export function useBoxEditor(params: BoxRouteParams['BoxEditor']): BoxEditor {
 
   async function sendChanges(publish: boolean): Promise<BoxFormErrors | null> {
     const input = publish ? { ...changes, status: 'active' as const } : changes;
+    const isNewBox = !box && saved.status === undefined;
     const newBoxInput = { question: '', ...input };
     const inputErrors = {
       ...(isOffline && getOfflineErrors(input, hasLogoChange)),
-      ...validateBoxInput(box ? input : newBoxInput),
+      ...validateBoxInput(isNewBox ? newBoxInput : input),
     };
     if (findFirstInvalidField(inputErrors)) return inputErrors;
 
     try {
-      if (!box) await createBox(boxId, newBoxInput);
+      if (isNewBox) await createBox(boxId, newBoxInput);
       else if (Object.keys(input).length > 0) await updateBox(boxId, input);
     } catch (error) {
       return getServerErrors(toApiError(error));
