@@ -33,7 +33,14 @@ async def list_suggestions(
 async def count_suggestions(context: Context, owner: Owner, filters: SuggestionFilters) -> int:
     """Count up to `MAX_COUNT`, so that the cost does not grow with the inbox."""
     await authorize_scope(context, owner, filters)
-    rows = select(1).where(build_filter_condition(owner, filters)).limit(MAX_COUNT).subquery()
+    rows = (
+        select(Suggestion.activity_sequence)
+        .where(build_filter_condition(owner, filters))
+        # Without ORDER BY, the planner may expect early matches and scan the whole table.
+        .order_by(Suggestion.activity_sequence.desc())
+        .limit(MAX_COUNT)
+        .subquery()
+    )
     return (await context.session.execute(select(func.count()).select_from(rows))).scalar_one()
 
 

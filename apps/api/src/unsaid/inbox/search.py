@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from unsaid.core.context import Context
-from unsaid.core.encryption import EncryptedField
+from unsaid.core.encryption import BoxCipher, EncryptedField
 from unsaid.inbox.ciphers import load_box_ciphers
 from unsaid.inbox.filters import Condition
 from unsaid.inbox.matching import contains_terms
@@ -37,10 +37,12 @@ async def search_bodies(
         .limit(BATCH_SIZE)
     )
     batch_query = query
+    ciphers: dict[UUID, BoxCipher] = {}
     matching_ids: list[UUID] = []
     for _ in range(MAX_BATCHES_PER_REQUEST):
         rows = (await context.session.execute(batch_query)).all()
-        ciphers = await load_box_ciphers(context, {row.box_id for row in rows})
+        box_ids = {box_id for _, box_id, _, _ in rows}
+        ciphers |= await load_box_ciphers(context, box_ids - ciphers.keys())
         # Returns the connection to the pool, so that waiting requests run between batches.
         await context.session.commit()
 
