@@ -1,4 +1,6 @@
+from dataclasses import replace
 from datetime import UTC, datetime
+from unittest.mock import create_autospec
 from uuid import uuid1, uuid4
 
 import pytest
@@ -7,8 +9,10 @@ from sqlalchemy import select, update
 from tests.support.servers import run_concurrently
 from tests.support.submitter import BODY, get_error
 from unsaid.boxes.models import Box, BoxStatus
+from unsaid.core.events import EventPublisher
 from unsaid.submissions import messages
 from unsaid.submissions.models import Message, Moderation, ResolutionStatus, Suggestion
+from unsaid.submissions.threads import withdraw_suggestion
 
 
 @pytest.fixture(autouse=True)
@@ -210,3 +214,16 @@ def test_a_repeated_withdrawal_succeeds(client, thread_headers):
     responses = [client.delete("/public/thread", headers=thread_headers) for _ in range(2)]
 
     assert [response.status_code for response in responses] == [204, 204]
+
+
+def test_a_withdrawal_notifies_both_sides(call_service, box, suggestion, reply_token):
+    events = create_autospec(EventPublisher, instance=True)
+
+    call_service(
+        lambda context: withdraw_suggestion(
+            replace(context, events=events), reply_token, "192.0.2.1"
+        )
+    )
+
+    events.publish_suggestion_update.assert_awaited_once_with(box.id, [suggestion.id], deleted=True)
+    events.publish_thread_update.assert_awaited_once_with([suggestion.id], deleted=True)
