@@ -1,18 +1,7 @@
-import { subDays } from 'date-fns/subDays';
-
 import type { Moderation, ResolutionStatus, Suggestion } from '../api/generated';
 import type { SuggestionQuery } from '../api/suggestionPages';
 import { formatIsoDate } from '../format/dates';
-
-const PRESET_DAY_COUNTS = { last7Days: 7, last30Days: 30 };
-
-export type DatePreset = keyof typeof PRESET_DAY_COUNTS;
-
-/** Inclusive `yyyy-MM-dd` dates in the device's time zone, which is also the account's. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
+import { type DateRange, getDateRange, type Period } from './periods';
 
 /** An undefined filter matches every suggestion. */
 export interface InboxFilters {
@@ -24,7 +13,7 @@ export interface InboxFilters {
   resolutionStatus?: ResolutionStatus;
   replied?: boolean;
   awaitingReply?: boolean;
-  date?: DatePreset | DateRange;
+  date?: Period;
 }
 
 export const DEFAULT_FILTERS: InboxFilters = { moderation: 'visible' };
@@ -41,13 +30,13 @@ const EQUALITY_FILTERS = [
 ] as const;
 
 export function toSuggestionQuery({ date, ...equalityFilters }: InboxFilters): SuggestionQuery {
-  return { ...equalityFilters, ...(date && toDateRange(date)) };
+  return { ...equalityFilters, ...(date && getDateRange(date)) };
 }
 
 /** Mirrors the server's filtering, so that cached rows and queued changes obey the filters. */
 export function filterSuggestions(rows: Suggestion[], filters: InboxFilters): Suggestion[] {
   const activeFilters = EQUALITY_FILTERS.filter((name) => filters[name] !== undefined);
-  const dateRange = filters.date && toDateRange(filters.date);
+  const dateRange = filters.date && getDateRange(filters.date);
   return rows.filter(
     (row) =>
       activeFilters.every((name) => row[name] === filters[name]) &&
@@ -67,15 +56,6 @@ export function searchSuggestions(rows: Suggestion[], search: string): Suggestio
     const body = foldText(row.body ?? '');
     return terms.every((term) => body.includes(term));
   });
-}
-
-function toDateRange(date: DatePreset | DateRange): DateRange {
-  if (typeof date !== 'string') {
-    return date;
-  }
-  const today = new Date();
-  const firstDay = subDays(today, PRESET_DAY_COUNTS[date] - 1);
-  return { startDate: formatIsoDate(firstDay), endDate: formatIsoDate(today) };
 }
 
 function isInDateRange(row: Suggestion, { startDate, endDate }: DateRange): boolean {
