@@ -1,9 +1,11 @@
 from uuid import uuid4
 
 import pytest
+import socketio
 from sqlalchemy import func, select
 
 from tests.support.factories import build_bearer_headers, generate_reply_token
+from tests.support.servers import wait_until
 from unsaid.access.models import VerificationAttempt
 from unsaid.auth.models import SignInToken
 from unsaid.boxes.models import ChannelKind, ShareChannel, SlugReservation
@@ -69,6 +71,16 @@ def test_deletion_ends_sessions_on_other_phones(client, factory, owner, headers)
     client.delete("/account", headers=headers)
 
     assert client.get("/account", headers=other_phone_headers).status_code == 401
+
+
+def test_deletion_disconnects_sockets(live_url, live_client, factory, owner, headers):
+    socket = socketio.Client(reconnection=False, handle_sigint=False)
+    auth = {"sessionToken": factory.create_session_token(owner)}
+    socket.connect(live_url, auth=auth, transports=["websocket"], wait_timeout=30)
+
+    live_client.delete("/account", headers=headers)
+
+    assert wait_until(lambda: not socket.connected)
 
 
 def test_deletion_invalidates_api_keys(client, factory, owner, headers):

@@ -2,13 +2,16 @@ import re
 from datetime import timedelta
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlalchemy import func, select
 
 from tests.support.factories import build_bearer_headers
 from tests.support.servers import run_concurrently
 from unsaid.accounts.models import Owner
+from unsaid.app import create_app
 from unsaid.auth.models import OwnerSession, SignInToken
 from unsaid.core.clock import get_current_time
+from unsaid.core.config import RateLimit, RateLimits
 from unsaid.core.encryption import hash_token
 
 EMAIL = "maya@northwind.example"
@@ -141,6 +144,16 @@ def test_sixth_link_for_one_recipient_is_rate_limited(client, mailer):
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
     assert response.headers["Retry-After"] == str(response.json()["retryAfterSeconds"])
     assert len(mailer.sent) == 5
+
+
+def test_links_for_many_recipients_are_limited_by_ip_address(settings, services, database):
+    rate_limits = RateLimits(sign_ins_per_ip_address=RateLimit(count=1))
+    app = create_app(settings.model_copy(update={"rate_limits": rate_limits}), services)
+
+    with TestClient(app) as client:
+        responses = [client.post("/auth/link", json={"email": f"{name}{EMAIL}"}) for name in "ab"]
+
+    assert [response.status_code for response in responses] == [204, 429]
 
 
 def test_signing_in_after_deletion_gives_an_empty_account(client, mailer, factory, owner, headers):

@@ -52,8 +52,8 @@ def box(factory, owner):
 @pytest.fixture
 def owner_socket(other_worker, factory, owner, box):
     auth = {"sessionToken": factory.create_session_token(owner)}
-    with socketio.SimpleClient(websocket_extra_options={"suppress_origin": True}) as socket:
-        socket.connect(other_worker.url, auth=auth, transports=["websocket"])
+    with socketio.SimpleClient(reconnection=False, handle_sigint=False) as socket:
+        socket.connect(other_worker.url, auth=auth, transports=["websocket"], wait_timeout=30)
         assert socket.call("box:join", {"boxId": str(box.id)}) == {"ok": True}
         yield socket
 

@@ -12,4 +12,6 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "server_header": False,
     "ws_max_size": MAX_SOCKET_FRAME_BYTES,
     "timeout_graceful_shutdown": 10,
+    # On a busy host, a new worker can need more than the default 5 seconds to import the app.
+    "timeout_worker_healthcheck": 60,
 }
