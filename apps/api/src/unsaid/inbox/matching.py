@@ -1,7 +1,10 @@
 """Substring search that ignores case and accents, and the excerpt that shows a match."""
 
 import unicodedata
-from itertools import groupby
+from bisect import bisect
+from collections.abc import Iterator
+from functools import lru_cache
+from itertools import accumulate, groupby
 
 import regex
 
@@ -45,9 +48,12 @@ def fold_text(text: str) -> str:
     return folded
 
 
+_fold_character = lru_cache(maxsize=8192)(fold_text)
+
+
 def parse_terms(search: str) -> list[str]:
     """Split `search` into folded terms: its words, and its double-quoted phrases."""
-    terms = (phrase.strip() or word for phrase, word in _TERM.findall(fold_text(search)))
+    terms = (" ".join(phrase.split()) or word for phrase, word in _TERM.findall(fold_text(search)))
     return [term for term in terms if term]
 
 
@@ -58,44 +64,36 @@ def contains_terms(text: str, terms: list[str]) -> bool:
 
 def build_excerpt(text: str, terms: list[str]) -> list[ExcerptSegment]:
     """Return the part of `text` around its first match, split at the highlight boundaries."""
-    matched_indexes = _find_matched_indexes(text, terms)
-    start = _find_excerpt_start(text, min(matched_indexes, default=0))
-    end = min(start + EXCERPT_LENGTH, len(text))
-    characters = [(text[index], index in matched_indexes) for index in range(start, end)]
-    if start > 0:
-        characters.insert(0, (ELLIPSIS, False))
-    if end < len(text):
-        characters.append((ELLIPSIS, False))
+    first_match = next(_find_matches(text, terms), range(0))
+    excerpt = _truncate_around(text, first_match.start)
+    matched_indexes = {index for match in _find_matches(excerpt, terms) for index in match}
     return [
-        ExcerptSegment(
-            # A line break would push the match out of the row.
-            text="".join(character for character, _ in group).replace("\n", " "),
-            highlighted=highlighted,
+        ExcerptSegment(text="".join(excerpt[index] for index in indexes), highlighted=highlighted)
+        for highlighted, indexes in groupby(
+            range(len(excerpt)), key=lambda index: index in matched_indexes
         )
-        for highlighted, group in groupby(characters, key=lambda pair: pair[1])
     ]
 
 
-def _find_matched_indexes(text: str, terms: list[str]) -> set[int]:
-    # Folding changes the length ("ß" becomes "ss"), so each folded index is mapped to its source.
-    folded_characters = [fold_text(character) for character in text]
-    source_indexes = [index for index, folded in enumerate(folded_characters) for _ in folded]
-    source_indexes.append(len(text))
-    folded_text = "".join(folded_characters)
-
-    matched_indexes: set[int] = set()
-    for term in terms:
-        for match in regex.finditer(regex.escape(term), folded_text):
-            # The next source index includes trailing combining marks, unless the match ends
-            # inside one source character.
-            end = max(source_indexes[match.end()], source_indexes[match.end() - 1] + 1)
-            matched_indexes.update(range(source_indexes[match.start()], end))
-    return matched_indexes
+def _find_matches(text: str, terms: list[str]) -> Iterator[range]:
+    """Yield the indexes in `text` of each occurrence of a term, from left to right."""
+    # Folding changes the length ("ß" becomes "ss"), so a folded offset is mapped to its source.
+    folded_characters = list(map(_fold_character, text))
+    end_offsets = list(accumulate(map(len, folded_characters)))
+    pattern = "|".join(regex.escape(term) for term in sorted(terms, key=len, reverse=True))
+    for match in regex.finditer(pattern, "".join(folded_characters), overlapped=True):
+        last_index = bisect(end_offsets, match.end() - 1)
+        # Extends over trailing combining marks, which fold to nothing.
+        end_index = bisect(end_offsets, end_offsets[last_index])
+        yield range(bisect(end_offsets, match.start()), end_index)
 
 
-def _find_excerpt_start(text: str, match_index: int) -> int:
-    context_start = match_index - LEADING_CONTEXT_LENGTH
-    if context_start <= 0:
-        return 0
-    space_index = text.find(" ", context_start, match_index)
-    return context_start if space_index == -1 else space_index + 1
+def _truncate_around(text: str, match_index: int) -> str:
+    start = max(0, match_index - LEADING_CONTEXT_LENGTH)
+    if start and (space_index := text.find(" ", start, match_index)) != -1:
+        start = space_index + 1
+    end = start + EXCERPT_LENGTH
+    prefix = ELLIPSIS if start else ""
+    suffix = ELLIPSIS if end < len(text) else ""
+    # A line break would push the match out of the inbox row.
+    return prefix + text[start:end].replace("\n", " ") + suffix

@@ -25,6 +25,8 @@ class RealtimeServer:
             client_manager=_create_client_manager(settings.redis_url),
             # Long polling would need sticky sessions across workers.
             transports=["websocket"],
+            # One event at a time per socket, so that a client cannot queue unbounded work.
+            async_handlers=False,
             max_http_buffer_size=MAX_SOCKET_FRAME_BYTES,
             # No cookie authenticates a socket, so a page on another origin gains nothing.
             cors_allowed_origins="*",
