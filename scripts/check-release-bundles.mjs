@@ -39,6 +39,7 @@ function buildBundle(platform, bundlePath) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${path.join(outputDirectory, platform)}`,
   ]);
 }
 
@@ -57,7 +58,15 @@ function compileBundle(bundlePath, bytecodePath) {
     'hermesc',
     HERMESC_PATHS[process.platform],
   );
-  runCommand(hermescPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  runCommand(hermescPath, [
+    '-emit-binary',
+    '-O',
+    '-output-source-map',
+    '-w',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
 }
 
 mkdirSync(outputDirectory, { recursive: true });

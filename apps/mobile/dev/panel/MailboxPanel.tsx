@@ -45,7 +45,7 @@ function MailCard({ mail, closePanel }: PanelProps & { mail: Mail }): ReactEleme
   }
 
   return (
-    <Card>
+    <Card role="group" aria-label={`Mail to ${mail.to}`}>
       <Column gap="md">
         <Column>
           <Text variant="bodyStrong">{mail.subject}</Text>
