@@ -2,6 +2,7 @@ import { createBox, createOwner, type Owner } from '../support/api';
 import { getButton, getField, getText } from '../support/app';
 import {
   generateSlug,
+  getBoxCard,
   getQrCodeButton,
   listBoxes,
   openNewBoxEditor,
@@ -51,7 +52,7 @@ test('a queued box that the server rejects can be corrected and published', asyn
   await getButton(page, 'Publish').click();
   await getButton(page, 'Back').click();
 
-  await expect(getText(page, '0 this month').last()).toBeVisible();
+  await expect(getBoxCard(page, { question: QUESTION })).toBeVisible();
   await expect(getButton(page, 'Review')).toBeHidden();
   expect(await listBoxes(owner)).toMatchObject([{ question: QUESTION, status: 'active' }]);
 });

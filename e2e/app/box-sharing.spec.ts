@@ -63,7 +63,7 @@ test.describe('the QR code', () => {
     const { box } = await openBoxDetail(page);
     await getButton(page, 'Share').click();
 
-    const download = await shareFile(page, 'Share the QR code as an image');
+    const download = await shareFile(page, 'Share QR code image');
 
     const pngBytes = await readFile(await download.path());
     expect(PNG.sync.read(pngBytes)).toMatchObject({ width: 1_024, height: 1_024 });

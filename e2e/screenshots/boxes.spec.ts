@@ -57,7 +57,12 @@ test('seeded boxes', async ({ page }) => {
   await getButton(page, /^Channel links/).click();
   await captureScreen(page, 'boxes-channels');
 
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Add a channel').click();
+  await getButton(page, 'Create link').click();
+  await captureScreen(page, 'boxes-new-channel');
+
+  await page.reload();
+  await card.click();
   await getButton(page, /^Blocked words/).click();
   await captureScreen(page, 'boxes-blocked-words');
 
@@ -92,6 +97,10 @@ test('editor and poster', async ({ page, secondPage }) => {
   await scrollToTop(getText(page, 'Available.'));
   await captureScreen(page, 'boxes-editor-branding');
 
+  await getButton(page, 'Preview').click();
+  await captureScreen(page, 'boxes-editor-preview');
+
+  await getButton(page, 'Close').click();
   await getButton(page, 'Publish').click();
   await openPoster(page, secondPage);
   await secondPage.screenshot({ path: 'build/screenshots/boxes-poster.png' });

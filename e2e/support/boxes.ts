@@ -62,6 +62,8 @@ export async function pickExpiry(page: Page, localTime: string) {
   await getButton(page, /^Closes/).click();
   await page.getByLabel('Date and time').fill(localTime);
   await getButton(page, 'Confirm').click();
+  // The page is inert, and drops typed text, until the picker has closed.
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 /** Returns a PNG of a dark diamond on a transparent background. */

@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { UsageMeter } from '../shared/UsageMeter';
 import { UsageNotice } from '../shared/UsageNotice';
+import { sortBoxes } from './boxStates';
 import { BoxCard } from './list/BoxCard';
 import { BoxListPlaceholder } from './list/BoxListPlaceholder';
 import { RejectedEditNotice } from './list/RejectedEditNotice';
@@ -47,7 +48,7 @@ export function BoxesScreen({ navigation }: TabScreenProps<'Boxes'>): ReactEleme
         }
       />
       <FlatList
-        data={boxes}
+        data={sortBoxes(boxes)}
         contentContainerStyle={styles.list}
         refreshControl={<RefreshControl {...pullToRefresh} />}
         renderItem={({ item: box }) => (
@@ -77,7 +78,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.screenMargin,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
   },
-  usageMeter: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  usageMeter: { paddingBottom: spacing.md },
 });

@@ -6,12 +6,14 @@ interface ListEntryFieldProps extends TextFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   onAdd: (text: string) => void;
+  buttonLabel?: string;
 }
 
 /** Takes one entry or a pasted list. It is multiline so that a paste keeps its line breaks. */
 export function ListEntryField({
   onAdd,
   onChangeText,
+  buttonLabel = 'Add',
   ...fieldProps
 }: ListEntryFieldProps): ReactElement {
   const addText = (): void => onAdd(fieldProps.value);
@@ -22,7 +24,7 @@ export function ListEntryField({
       placeholder="Type or paste a list"
       returnKeyType="done"
       submitBehavior="submit"
-      trailing={<TextButton label="Add" onPress={addText} />}
+      trailing={<TextButton label={buttonLabel} onPress={addText} />}
       onChangeText={(text) => (text.endsWith('\n') ? onAdd(text.trim()) : onChangeText(text))}
       onSubmitEditing={addText}
       {...fieldProps}

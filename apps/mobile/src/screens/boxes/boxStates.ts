@@ -1,5 +1,6 @@
 import type { EffectiveState } from '../../api/generated';
 import type { StatusLabelProps } from '../../components';
+import type { OwnerBox } from '../../store/boxes';
 
 export const BOX_STATE_LABELS: Record<EffectiveState, StatusLabelProps> = {
   draft: { label: 'Draft', color: 'textSecondary' },
@@ -9,3 +10,21 @@ export const BOX_STATE_LABELS: Record<EffectiveState, StatusLabelProps> = {
   full: { label: 'Full', color: 'warning' },
   over_quota: { label: 'Limit reached', color: 'danger' },
 };
+
+const STATE_ORDER: EffectiveState[] = [
+  'active',
+  'over_quota',
+  'full',
+  'expired',
+  'inactive',
+  'draft',
+];
+
+/** Returns open boxes first and drafts last, with the newest first within each state. */
+export function sortBoxes(boxes: OwnerBox[]): OwnerBox[] {
+  return [...boxes].sort(
+    (first, second) =>
+      STATE_ORDER.indexOf(first.effectiveState) - STATE_ORDER.indexOf(second.effectiveState) ||
+      Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}

@@ -2,7 +2,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 
 import type { Account } from '../../api/generated';
-import { Banner, Button, Card, Text } from '../../components';
+import { Banner, Button, Card, Column, Text } from '../../components';
 import { formatQuantity } from '../../format/numbers';
 import { formatResetDate } from '../../format/plans';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
@@ -53,9 +53,13 @@ export function UsageNotice(): ReactElement | null {
   if (!warning) return null;
   return (
     <Card variant="outlined">
-      <Text variant="title">{warning.title}</Text>
-      <Text color="textSecondary">{warning.description}</Text>
-      <Button variant={warning.isLimitReached ? 'primary' : 'secondary'} {...warning.action} />
+      <Column gap="lg">
+        <Column gap="xs">
+          <Text variant="title">{warning.title}</Text>
+          <Text color="textSecondary">{warning.description}</Text>
+        </Column>
+        <Button variant={warning.isLimitReached ? 'primary' : 'secondary'} {...warning.action} />
+      </Column>
     </Card>
   );
 }

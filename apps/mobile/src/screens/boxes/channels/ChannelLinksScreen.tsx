@@ -47,7 +47,7 @@ export function ChannelLinksScreen({
         padded={false}
         refreshControl={<RefreshControl {...pullToRefresh} />}
         footer={
-          <Footer>
+          <Footer divider>
             {isAtLimit && (
               <Text variant="caption" color="textSecondary" align="center">
                 A box can have {BOX_LIMITS.maxChannelCount} channels. Remove one to add another.

@@ -1,18 +1,10 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { BoxIllustration } from '../../../brand/BoxIllustration';
-import {
-  Button,
-  Column,
-  Row,
-  type SheetHandle,
-  StatusLabel,
-  type StatusLabelProps,
-  Text,
-} from '../../../components';
+import { Button, Column, Row, StatusLabel, type StatusLabelProps, Text } from '../../../components';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import { useHasFeature } from '../../../store/account';
 import type { OwnerBox } from '../../../store/boxes';
@@ -23,24 +15,28 @@ import { BoxLink } from '../sharing/BoxLink';
 import { hasLink, type LinkedBox } from '../sharing/boxLinks';
 import { BoxQrCode } from '../sharing/BoxQrCode';
 import { reportShareFailure, sharePoster } from '../sharing/shareBox';
-import { ShareSheet } from '../sharing/ShareSheet';
 import { useSetBoxStatus } from './useSetBoxStatus';
 
 const QR_CODE_SIZE = 184;
 
-export function BoxHeader({ box }: { box: OwnerBox }): ReactElement {
+interface BoxHeaderProps {
+  box: OwnerBox;
+  onShare: () => void;
+}
+
+export function BoxHeader({ box, onShare }: BoxHeaderProps): ReactElement {
   const styles = useStyles();
   return (
     <Column gap="lg" style={styles.header}>
       <Text role="heading" variant="title" align="center">
         {box.question}
       </Text>
-      <HeaderContent box={box} />
+      <HeaderContent box={box} onShare={onShare} />
     </Column>
   );
 }
 
-function HeaderContent({ box }: { box: OwnerBox }): ReactElement {
+function HeaderContent({ box, onShare }: BoxHeaderProps): ReactElement {
   const setBoxStatus = useSetBoxStatus(box.id);
   if (box.status === 'draft') {
     return (
@@ -62,7 +58,7 @@ function HeaderContent({ box }: { box: OwnerBox }): ReactElement {
       />
     );
   }
-  return <SharingControls box={box} />;
+  return <SharingControls box={box} onShare={onShare} />;
 }
 
 function LinkPlaceholder({
@@ -82,11 +78,10 @@ function LinkPlaceholder({
   );
 }
 
-function SharingControls({ box }: { box: LinkedBox }): ReactElement {
+function SharingControls({ box, onShare }: BoxHeaderProps & { box: LinkedBox }): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const whiteLabel = useHasFeature('white_label');
-  const shareSheetRef = useRef<SheetHandle>(null);
   const posterAction = useAsyncAction(() => sharePoster(box, whiteLabel).catch(reportShareFailure));
   return (
     <>
@@ -99,20 +94,17 @@ function SharingControls({ box }: { box: LinkedBox }): ReactElement {
         <BoxQrCode box={box} size={QR_CODE_SIZE} />
       </Pressable>
       <BoxLink box={box} />
-      <Column>
-        <Row gap="md">
-          <Button
-            fill
-            variant="secondary"
-            icon={Printer}
-            label="Poster"
-            busy={posterAction.isBusy}
-            onPress={posterAction.run}
-          />
-          <Button fill icon={Share2} label="Share" onPress={() => shareSheetRef.current?.open()} />
-        </Row>
-        <ShareSheet ref={shareSheetRef} box={box} />
-      </Column>
+      <Row gap="md">
+        <Button
+          fill
+          variant="secondary"
+          icon={Printer}
+          label="Poster"
+          busy={posterAction.isBusy}
+          onPress={posterAction.run}
+        />
+        <Button fill icon={Share2} label="Share" onPress={onShare} />
+      </Row>
     </>
   );
 }

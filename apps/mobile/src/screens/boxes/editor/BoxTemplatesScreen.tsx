@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     width: sizes.control,
     height: sizes.control,
     borderRadius: radius.control,
-    backgroundColor: brandPalette.background,
+    backgroundColor: brandPalette.surface,
   },
 });

@@ -12,7 +12,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenBody } from '../../../components';
-import { createStyles, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import type { EditorField } from './boxFormErrors';
 
 type FieldViews = Map<EditorField, View | null>;
@@ -58,15 +58,3 @@ export function ScrollTarget({ field, ...viewProps }: ScrollTargetProps): ReactE
   const fieldViews = use(FieldViewsContext);
   return <View ref={(view) => void fieldViews.set(field, view)} {...viewProps} />;
 }
-
-export const useEditorStyles = createStyles((colors) => ({
-  /** Labelled fields inside the screen margins. */
-  fieldGroup: { gap: spacing.xl, paddingHorizontal: spacing.screenMargin, paddingTop: spacing.xl },
-  /** A list row together with the controls below it. */
-  setting: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  settingControls: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.screenMargin,
-    paddingBottom: spacing.lg,
-  },
-}));

@@ -3,6 +3,7 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import Clock from 'lucide-react-native/icons/clock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Icon, Row, StatusLabel, Text } from '../../../components';
 import { formatDate } from '../../../format/dates';
@@ -31,7 +32,7 @@ export function BoxCard({ box, onPress }: { box: OwnerBox; onPress: () => void }
         <Text variant="caption" color="textSecondary">
           {describeActivity(box)}
         </Text>
-        <Row gap="md" wrap style={{ flexShrink: 1 }}>
+        <Row gap="md" wrap style={styles.settings}>
           {box.hasPassword && <SettingLabel icon={KeyRound} label="Password" />}
           {box.emailMode !== 'off' && <SettingLabel icon={AtSign} label="Verified" />}
           {box.expiresAt !== null && (
@@ -53,3 +54,7 @@ function SettingLabel({ icon, label }: { icon: LucideIcon; label: string }): Rea
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  settings: { flexShrink: 1 },
+});

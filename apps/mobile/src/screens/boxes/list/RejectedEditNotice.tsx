@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button, Card, Row, StatusLabel, Text } from '../../../components';
+import { Button, Card, Column, Row, StatusLabel, Text } from '../../../components';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import { useBox } from '../../../store/boxes';
 import { requestConfirmation } from '../../../store/confirmation';
@@ -26,24 +26,32 @@ export function RejectedEditNotice({ edit }: { edit: RejectedBoxEdit }): ReactEl
 
   return (
     <Card variant="outlined">
-      <StatusLabel label="Not saved" color="danger" />
-      <Text variant="title" numberOfLines={2}>
-        {fields.question ?? box?.question ?? 'A deleted box'}
-      </Text>
-      <Text color="textSecondary">{errorMessage}</Text>
-      {hasEditorInput ? (
-        <Row gap="md">
-          <Button fill variant="secondary" label="Discard" onPress={confirmDiscard} />
+      <Column gap="lg">
+        <Column gap="sm">
+          <StatusLabel label="Not saved" color="danger" />
+          <Text variant="title" numberOfLines={2}>
+            {fields.question ?? box?.question ?? 'A deleted box'}
+          </Text>
+          <Text color="textSecondary">{errorMessage}</Text>
+        </Column>
+        {hasEditorInput ? (
+          <Row gap="md">
+            <Button fill variant="secondary" label="Discard" onPress={confirmDiscard} />
+            <Button
+              fill
+              variant="secondary"
+              label="Review"
+              onPress={() => navigation.navigate('BoxEditor', { boxId, initialField })}
+            />
+          </Row>
+        ) : (
           <Button
-            fill
             variant="secondary"
-            label="Review"
-            onPress={() => navigation.navigate('BoxEditor', { boxId, initialField })}
+            label="Dismiss"
+            onPress={() => discardRejectedBoxEdit(boxId)}
           />
-        </Row>
-      ) : (
-        <Button variant="secondary" label="Dismiss" onPress={() => discardRejectedBoxEdit(boxId)} />
-      )}
+        )}
+      </Column>
     </Card>
   );
 }

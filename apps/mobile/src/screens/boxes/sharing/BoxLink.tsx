@@ -23,7 +23,9 @@ export function BoxLink({ box }: { box: LinkedBox }): ReactElement {
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
       <Row gap="sm" justify="center">
-        <Text align="center">{formatUrl(box.url)}</Text>
+        <Text align="center" style={styles.url}>
+          {formatUrl(box.url)}
+        </Text>
         <Icon icon={Copy} color="tint" />
       </Row>
       <Text variant="caption" color="textSecondary" align="center">
@@ -36,5 +38,6 @@ export function BoxLink({ box }: { box: LinkedBox }): ReactElement {
 
 const styles = StyleSheet.create({
   link: { alignSelf: 'stretch', gap: spacing.xs, minHeight: sizes.touchTarget },
+  url: { minWidth: 0 },
   pressed: { opacity: opacities.pressed },
 });

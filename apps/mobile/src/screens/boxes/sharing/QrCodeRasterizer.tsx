@@ -21,7 +21,7 @@ interface QrCodeRasterizerProps {
 export function QrCodeRasterizer({ ref, box }: QrCodeRasterizerProps): ReactElement {
   const [svg, setSvg] = useState<Svg | null>(null);
   const size = IMAGE_SIZE_PX / PixelRatio.get();
-  // iOS reads these options as points and does not scale the drawing, so there the view's size is used.
+  // iOS would read these options as points and not scale the drawing, so it uses the view's size.
   const options =
     Platform.OS === 'ios' ? undefined : { width: IMAGE_SIZE_PX, height: IMAGE_SIZE_PX };
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppBar, Column, Screen, ScreenBody, Text } from '../../../components';
@@ -19,12 +20,7 @@ export function QrCodeScreen({ navigation, route }: StackScreenProps<'BoxQrCode'
     <Screen palette={lightPalette}>
       <AppBar onClose={navigation.goBack} />
       <ScreenBody>
-        <Column
-          gap="sm"
-          align="center"
-          justify="center"
-          style={{ flexGrow: 1, paddingBottom: spacing.section }}
-        >
+        <Column gap="sm" align="center" justify="center" style={styles.content}>
           <Text role="heading" variant="question" align="center" numberOfLines={3}>
             {box.question}
           </Text>
@@ -37,3 +33,7 @@ export function QrCodeScreen({ navigation, route }: StackScreenProps<'BoxQrCode'
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.section },
+});

@@ -48,15 +48,12 @@ export function ShareSheet({ ref, box }: ShareSheetProps): ReactElement {
         ref={ref}
         title="Share this box"
         footer={
-          <Row>
-            <Button
-              fill
-              variant="secondary"
-              icon={QrCode}
-              label="Share the QR code as an image"
-              onPress={shareImage}
-            />
-          </Row>
+          <Button
+            variant="secondary"
+            icon={QrCode}
+            label="Share QR code image"
+            onPress={shareImage}
+          />
         }
       >
         <Text variant="small" color="textSecondary">

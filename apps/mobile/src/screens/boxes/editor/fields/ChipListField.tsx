@@ -82,6 +82,7 @@ export function ChipListField({ field, form, errors, onChange }: ChipListFieldPr
             autoFocus
             hideLabel
             label={`New ${itemName}`}
+            buttonLabel={text === '' ? 'Done' : 'Add'}
             value={text}
             onAdd={addItems}
             onChangeText={(changedText) => changeList({ items, text: changedText })}

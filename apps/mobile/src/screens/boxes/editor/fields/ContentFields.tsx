@@ -5,8 +5,9 @@ import type { IdentityMode } from '../../../../api/generated';
 import { Field, type Option, SegmentedControl, TextField } from '../../../../components';
 import { getCounterProps } from '../../../../format/text';
 import { BOX_LIMITS } from '../../boxValidation';
-import { ScrollTarget, useEditorStyles } from '../EditorLayout';
+import { ScrollTarget } from '../EditorLayout';
 import type { FormProps } from '../useBoxEditor';
+import { useEditorStyles } from '../useEditorStyles';
 import { ChipListField } from './ChipListField';
 
 const IDENTITY_OPTIONS: Option<IdentityMode>[] = [

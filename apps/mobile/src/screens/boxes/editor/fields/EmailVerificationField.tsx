@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import type { EmailMode } from '../../../../api/generated';
 import { ListRow, type Option, SegmentedControl } from '../../../../components';
-import { useEditorStyles } from '../EditorLayout';
 import type { FormProps } from '../useBoxEditor';
+import { useEditorStyles } from '../useEditorStyles';
 import { ChipListField } from './ChipListField';
 
 const EMAIL_MODE_OPTIONS: Option<EmailMode>[] = [
   { value: 'off', label: 'Off' },
-  { value: 'any', label: 'Any address' },
+  { value: 'any', label: 'Any email' },
   { value: 'domains', label: 'Domains' },
 ];
 

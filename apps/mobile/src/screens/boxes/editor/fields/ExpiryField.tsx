@@ -10,9 +10,9 @@ import { View } from 'react-native';
 import { Column, ErrorText, IconButton, ListRow, Row } from '../../../../components';
 import { formatDateTime } from '../../../../format/dates';
 import { getServices } from '../../../../services';
-import { spacing } from '../../../../theme';
-import { ScrollTarget, useEditorStyles } from '../EditorLayout';
+import { ScrollTarget } from '../EditorLayout';
 import type { FormProps } from '../useBoxEditor';
+import { useEditorStyles } from '../useEditorStyles';
 
 const DEFAULT_EXPIRY_HOUR = 17;
 
@@ -32,15 +32,14 @@ export function ExpiryField({ form: { expiresAt }, errors, onChange }: FormProps
           <ListRow
             icon={Clock}
             title="Closes"
-            description={expiresAt === null ? undefined : formatDateTime(expiresAt)}
-            value={expiresAt === null ? 'Never' : undefined}
+            value={expiresAt === null ? 'Never' : formatDateTime(expiresAt)}
             chevron={expiresAt === null}
             divider={false}
             onPress={() => setIsPickerVisible(true)}
           />
         </Column>
         {expiresAt !== null && (
-          <View style={{ marginRight: spacing.sm }}>
+          <View style={styles.settingButton}>
             <IconButton
               icon={X}
               size="md"

@@ -5,8 +5,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { ErrorText, ListRow, TextField } from '../../../../components';
 import { formatNumber } from '../../../../format/numbers';
 import { parseMaxSubmissions } from '../boxForm';
-import { ScrollTarget, useEditorStyles } from '../EditorLayout';
+import { ScrollTarget } from '../EditorLayout';
 import type { FormProps } from '../useBoxEditor';
+import { useEditorStyles } from '../useEditorStyles';
 
 const INPUT_WIDTH = 100;
 /** Above this text scale the input no longer fits beside its label. */

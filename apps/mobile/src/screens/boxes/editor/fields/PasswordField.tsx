@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { Chip, ChipGroup, TextButton, TextField, ToggleRow } from '../../../../components';
 import { BOX_LIMITS } from '../../boxValidation';
-import { ScrollTarget, useEditorStyles } from '../EditorLayout';
+import { ScrollTarget } from '../EditorLayout';
 import type { FormProps } from '../useBoxEditor';
+import { useEditorStyles } from '../useEditorStyles';
 
 interface PasswordFieldProps extends FormProps {
   hasSavedPassword: boolean;
@@ -26,9 +27,7 @@ export function PasswordField({
       <ToggleRow
         icon={KeyRound}
         title="Password"
-        description={
-          isEnabled ? 'People enter it before they write' : 'Anyone with the link can open it'
-        }
+        description={isEnabled ? 'People enter it first' : 'Anyone with the link can open it'}
         divider={false}
         value={isEnabled}
         onChange={(isOn) => onChange({ password: isOn ? initialPassword : null })}

@@ -72,5 +72,5 @@ export function SlugField({ form, errors, onChange, box, locked }: SlugFieldProp
 }
 
 const styles = StyleSheet.create({
-  prefix: { maxWidth: '55%' },
+  prefix: { maxWidth: '50%' },
 });

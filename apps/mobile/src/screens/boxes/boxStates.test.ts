@@ -1,0 +1,15 @@
+import { buildBox, getIds } from '../../../test/factories';
+import { sortBoxes } from './boxStates';
+
+describe('sortBoxes', () => {
+  it('orders by state, then newest first', () => {
+    const boxes = [
+      buildBox({ id: 'draft', status: 'draft' }),
+      buildBox({ id: 'older', createdAt: '2026-01-01T00:00:00Z' }),
+      buildBox({ id: 'full', effectiveState: 'full' }),
+      buildBox({ id: 'newer', createdAt: '2026-02-01T00:00:00Z' }),
+    ];
+
+    expect(getIds(sortBoxes(boxes))).toEqual(['newer', 'older', 'full', 'draft']);
+  });
+});
