@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',

@@ -13,11 +13,12 @@ interface AccountRowProps {
 
 export function AccountRow({ account, onPress }: AccountRowProps): ReactElement {
   const styles = useStyles();
-  const [initial] = Array.from(account.displayName.toUpperCase());
+  const title = account.displayName || 'Your account';
+  const [initial] = Array.from((account.displayName || account.email || title).toUpperCase());
   return (
     <Pressable
       role="button"
-      aria-label={`Account: ${account.displayName}`}
+      aria-label={`Account: ${title}`}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
@@ -28,7 +29,7 @@ export function AccountRow({ account, onPress }: AccountRowProps): ReactElement 
       </Column>
       <Column fill>
         <Text variant="bodyStrong" numberOfLines={1}>
-          {account.displayName}
+          {title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {account.email ?? 'Signed in with Apple'}

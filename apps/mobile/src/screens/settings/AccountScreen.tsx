@@ -35,7 +35,6 @@ export function AccountScreen({ navigation }: StackScreenProps<'Account'>): Reac
 }
 
 function validateName(displayName: string): string | null {
-  if (displayName === '') return 'Enter a name.';
   return countCharacters(displayName) > MAX_NAME_LENGTH
     ? `Use at most ${MAX_NAME_LENGTH} characters.`
     : null;
@@ -68,6 +67,7 @@ function AccountForm({ account }: { account: Account }): ReactElement {
       <TextField
         label="Name"
         hint="Senders never see it."
+        placeholder="Your name or team"
         autoComplete="name"
         returnKeyType="done"
         value={nameInput}
@@ -78,7 +78,7 @@ function AccountForm({ account }: { account: Account }): ReactElement {
       <Field label="Signs in with">
         <Text selectable>{account.email ?? 'Apple'}</Text>
       </Field>
-      <Field label="Time zone" hint="Taken from this phone. Filters, analytics and exports use it.">
+      <Field label="Time zone" hint="From this phone. Analytics and exports use it.">
         <Text>{account.timeZone.replaceAll('_', ' ')}</Text>
       </Field>
     </ScreenBody>
