@@ -1,21 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-import {
-  API_PORT,
-  API_URL,
-  getDatabaseUrl,
-  PREVIEW_PORT,
-  PREVIEW_URL,
-} from './support/environment';
-
-/** Returns undefined, which selects Playwright's own browser, if `PATH` has no Chromium. */
-function findChromium() {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  return directories.map((directory) => path.join(directory, 'chromium')).find(existsSync);
-}
+import { API_URL, CHROMIUM_PATH, PREVIEW_URL, SERVER_ENVIRONMENT } from './support/environment';
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -32,7 +17,7 @@ export default defineConfig({
     timezoneId: 'UTC',
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: CHROMIUM_PATH },
   },
   projects: [
     { name: 'app', testDir: 'app' },
@@ -49,14 +34,14 @@ export default defineConfig({
       command: 'poetry run python -m dev --reset',
       cwd: '../apps/api',
       url: `${API_URL}/health`,
-      env: { API_HOST: '127.0.0.1', API_PORT, PREVIEW_PORT, DATABASE_URL: getDatabaseUrl('_e2e') },
+      env: SERVER_ENVIRONMENT,
       timeout: 180_000,
     },
     {
       command: 'npx vite build --logLevel error && npx vite preview',
       cwd: '../apps/mobile',
       url: PREVIEW_URL,
-      env: { API_HOST: '127.0.0.1', API_PORT, PREVIEW_PORT },
+      env: SERVER_ENVIRONMENT,
       timeout: 300_000,
     },
   ],

@@ -45,10 +45,10 @@ test('the CSV has one row per suggestion with its date, category, text and flags
 
   const [header, ...rows] = await readCsvRows(page);
 
-  expect(header).toBe('date,category,text,starred,replied');
-  expect(rows.map((row) => row.replace(/^\d{4}-\d\d-\d\d/, 'DATE')).sort()).toEqual([
-    'DATE,,Somebody called me an idiot.,false,false',
-    'DATE,Tools,Le café est fermé trop tôt.,true,true',
+  expect(header).toBe('"date","category","text","starred","replied"');
+  expect(rows.map((row) => row.replace(/\d{4}-\d\d-\d\d/, 'DATE')).sort()).toEqual([
+    '"DATE","","Somebody called me an idiot.","false","false"',
+    '"DATE","Tools","Le café est fermé trop tôt.","true","true"',
   ]);
 });
 
