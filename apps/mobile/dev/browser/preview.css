@@ -142,15 +142,33 @@ dialog.system-ui {
   }
 }
 
+/* A row of posters that scrolls through the app's viewfinder. */
 .scanner {
   position: absolute;
   inset: 0;
-  z-index: 1;
-  overflow-y: auto;
+  display: flex;
+  align-items: center;
+  gap: 32px;
+  padding: 0 calc(50% - 78px);
+  overflow-x: auto;
+  scroll-snap-type: x mandatory;
   background: #000;
 
   button {
-    text-align: left;
+    flex: none;
+    width: 156px;
+    height: 156px;
+    margin: 0;
+    padding: 8px;
+    border-radius: 0;
+    background: #fff;
+    color: #000;
+    font: 12px/14px 'BricolageGrotesque-SemiBold';
+    scroll-snap-align: center;
+  }
+  svg {
+    display: block;
+    margin: 6px auto;
   }
 }
 

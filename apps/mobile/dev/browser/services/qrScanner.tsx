@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import QrCode from 'react-native-qrcode-svg';
 
 import type { QrScanner, QrScannerViewProps } from '../../../src/services';
 import { fetchFixtures } from '../../devApi';
 import { useDevQuery } from '../../useDevQuery';
 
-const FOREIGN_URL = 'https://menu.example/lunch';
+const FOREIGN_CODE = { url: 'https://menu.example/lunch', question: 'A code that is not a box' };
 /** A camera reports the same code once per frame. */
 const FRAME_COUNT = 20;
 
@@ -17,15 +18,16 @@ function BrowserQrScannerView({ onScan, onError }: QrScannerViewProps): ReactEle
 
   return (
     <div className="system-ui scanner" role="group" aria-label="Simulated camera">
-      <p>Choose the QR code in front of the camera.</p>
-      {fixtures?.boxes.map(({ slug, url, question }) => (
-        <button key={slug} type="button" onClick={() => emitFrames(url)}>
-          {question}
-        </button>
-      ))}
-      <button type="button" onClick={() => emitFrames(FOREIGN_URL)}>
-        A code that is not a box
-      </button>
+      {fixtures &&
+        [...fixtures.boxes, FOREIGN_CODE].map(({ url, question }) => (
+          <button key={url} type="button" onClick={() => emitFrames(url)}>
+            {question}
+            <span aria-hidden>
+              <QrCode value={url} size={64} />
+              <small>Tap to scan</small>
+            </span>
+          </button>
+        ))}
       <button type="button" onClick={onError}>
         Make the camera fail
       </button>
