@@ -19,11 +19,12 @@ import {
   Text,
   useAnnouncement,
 } from '../../components';
+import { formatUrl } from '../../format/urls';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { getServices } from '../../services';
 import { formatReplyToken } from '../../store/submitter/replyToken';
 import type { Delivery } from '../../store/submitter/submission';
-import { brandPalette, spacing } from '../../theme';
+import { brandPalette } from '../../theme';
 import { copyText } from '../shared/copyText';
 import { confirmForgetThread } from './confirmations';
 
@@ -35,16 +36,19 @@ const MAX_CODE_WIDTH = 310;
 
 export function ReplyCodeView({ delivery }: { delivery: Delivery }): ReactElement {
   const { height } = useWindowDimensions();
-  const serverHost = getServices().config.serverUrl.replace(/^https?:\/\//, '');
+  const serverHost = formatUrl(getServices().config.serverUrl);
+  const isEarlierVersion = delivery.hasUnsentEdits || delivery.hasRemovedName;
   useAnnouncement(TITLE);
   return (
     <Screen palette={brandPalette}>
-      <EarlierVersionBanner {...delivery} />
+      {isEarlierVersion && <EarlierVersionBanner {...delivery} />}
       <ScreenBody footer={<ReplyCodeActions replyToken={delivery.replyToken} />}>
-        <Column gap="xl" justify="center" style={styles.content}>
-          <Column align="center">
-            <BoxIllustration variant="dropping" width={Math.round(height * ILLUSTRATION_SCALE)} />
-          </Column>
+        <Column gap="lg" justify="center" style={styles.content}>
+          {!isEarlierVersion && (
+            <Column align="center">
+              <BoxIllustration variant="dropping" width={Math.round(height * ILLUSTRATION_SCALE)} />
+            </Column>
+          )}
           <Column gap="sm">
             <Text role="heading" variant="headline" align="center">
               {TITLE}
@@ -63,14 +67,8 @@ export function ReplyCodeView({ delivery }: { delivery: Delivery }): ReactElemen
   );
 }
 
-/** Renders nothing if the delivered version is the one that the user last saw. */
-function EarlierVersionBanner({
-  replyToken,
-  hasUnsentEdits,
-  hasRemovedName,
-}: Delivery): ReactElement | null {
+function EarlierVersionBanner({ replyToken, hasRemovedName }: Delivery): ReactElement {
   const navigation = useRootNavigation();
-  if (!hasUnsentEdits && !hasRemovedName) return null;
   return (
     <Banner
       icon={PencilLine}
@@ -137,6 +135,6 @@ function ReplyCodeActions({ replyToken }: { replyToken: string }): ReactElement 
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  card: { alignItems: 'center', paddingVertical: spacing.xl },
+  card: { alignItems: 'center' },
   code: { maxWidth: MAX_CODE_WIDTH },
 });

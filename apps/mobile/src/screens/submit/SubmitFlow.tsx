@@ -20,16 +20,21 @@ interface SubmitFlowProps extends SubmitFlowOptions {
 export function SubmitFlow({ slug, ...options }: SubmitFlowProps): ReactElement {
   const { box, step, email, ...actions } = useSubmitFlow(options);
   const draft = draftStore.useRecord(slug);
-  return (
-    <SubmitFrame box={box} notice={<OfflineBanner description="Your draft stays on this phone" />}>
+  const notices = (
+    <>
+      <OfflineBanner description="Your draft stays on this phone" />
       {step !== 'form' && draft && (
         <Banner
           icon={FileCheck}
           iconColor="success"
           title="Your draft is safe"
-          description="Confirm your access again, then send it."
+          description="You can send it after this check."
         />
       )}
+    </>
+  );
+  return (
+    <SubmitFrame box={box} notice={notices}>
       {step === 'password' && <LockablePasswordStep box={box} onSubmit={actions.submitPassword} />}
       {step === 'email' && <EmailStep box={box} onSubmit={actions.submitEmail} />}
       {step === 'code' && (

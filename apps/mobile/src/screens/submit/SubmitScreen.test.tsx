@@ -10,7 +10,7 @@ import {
   startSubmitterApp,
   SUBMIT_ROUTE,
 } from '../../../test/submitterApp';
-import { advanceTime } from '../../../test/testApp';
+import { advanceTime, runAction } from '../../../test/testApp';
 import type { PublicBox } from '../../api/generated';
 import { updateDraft } from '../../store/submitter/drafts';
 import { LOCK_DURATION_MS } from '../../store/submitter/passwordLocks';
@@ -51,6 +51,18 @@ test('a short text shows a field error and is not sent', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Write at least 10 characters.');
   expect(server.getRequests(SUBMIT_ROUTE)).toEqual([]);
+});
+
+test('following the link again replaces the reply code with an empty form', async () => {
+  const { services } = await renderSubmitScreen();
+  fireEvent.changeText(screen.getByLabelText('Your suggestion'), 'Could stand-up be shorter?');
+  await pressButton('Send anonymously');
+  const [openLink] = jest.mocked(services.links.subscribe).mock.lastCall!;
+
+  await runAction(() => openLink(`${services.config.serverUrl}/b/${SLUG}`));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Your suggestion')).toHaveDisplayValue('');
 });
 
 test('the password field returns when the lock expires', async () => {

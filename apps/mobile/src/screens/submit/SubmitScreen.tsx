@@ -30,6 +30,13 @@ async function loadSubmitState(slug: string, channelToken?: string): Promise<Sub
 export function SubmitScreen({ route }: StackScreenProps<'Submit'>): ReactElement {
   const { slug, channelToken } = route.params;
   const [state, setState] = useState<SubmitState>({ status: 'loading' });
+  const [previousParams, setPreviousParams] = useState(route.params);
+
+  // Following the link again reuses this screen, which may still show an outdated result.
+  if (route.params !== previousParams) {
+    setPreviousParams(route.params);
+    if (state.status !== 'open') setState({ status: 'loading' });
+  }
 
   useEffect(() => {
     if (state.status === 'loading') void loadSubmitState(slug, channelToken).then(setState);

@@ -6,9 +6,12 @@ import { AppBar, Column, ListRow, Screen, ScreenBody } from '../../../components
 import { formatNumber } from '../../../format/numbers';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useSavedReplies } from '../../../store/submitter/savedReplies';
-import { brandPalette, spacing } from '../../../theme';
+import { brandPalette, sizes, spacing } from '../../../theme';
 import { EntryForm } from './EntryForm';
 import { ScannerPanel } from './ScannerPanel';
+
+/** Keeps the field's error and the button under it above the keyboard. */
+const KEYBOARD_OFFSET = 2 * sizes.control + spacing.xxxl;
 
 export function OpenBoxScreen({ navigation }: StackScreenProps<'OpenBox'>): ReactElement {
   const savedReplyCount = useSavedReplies().length;
@@ -16,7 +19,7 @@ export function OpenBoxScreen({ navigation }: StackScreenProps<'OpenBox'>): Reac
   return (
     <Screen palette={brandPalette}>
       <AppBar title="Open a box" onBack={navigation.goBack} />
-      <ScreenBody padded={false}>
+      <ScreenBody padded={false} bottomOffset={KEYBOARD_OFFSET}>
         <Column gap="xl" style={styles.content}>
           <ScannerPanel
             onScanBox={(params) => navigation.navigate('Submit', params)}
@@ -30,7 +33,7 @@ export function OpenBoxScreen({ navigation }: StackScreenProps<'OpenBox'>): Reac
             title="My replies"
             description={
               savedReplyCount === 0
-                ? 'Read the answers to what you send'
+                ? 'Answers to what you send'
                 : `${formatNumber(savedReplyCount)} saved on this phone`
             }
             chevron

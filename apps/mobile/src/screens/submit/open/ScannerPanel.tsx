@@ -16,11 +16,12 @@ import {
 } from '../../../components';
 import { parseLink } from '../../../navigation/parseLink';
 import { getServices } from '../../../services';
-import { spacing } from '../../../theme';
+import { spacing, useColors } from '../../../theme';
 import type { SubmitterRouteParams } from '../routes';
 import { Viewfinder } from './Viewfinder';
 
 const PANEL_HEIGHT = 296;
+const QR_ICON_SIZE = 72;
 
 type CameraProblem = 'denied' | 'failed';
 
@@ -36,6 +37,7 @@ interface ScannerPanelProps {
 }
 
 export function ScannerPanel({ onScanBox, onUnavailable }: ScannerPanelProps): ReactElement {
+  const colors = useColors();
   const isFocused = useIsFocused();
   const [status, setStatus] = useState<'idle' | 'scanning' | CameraProblem>('idle');
 
@@ -68,7 +70,7 @@ export function ScannerPanel({ onScanBox, onUnavailable }: ScannerPanelProps): R
   return (
     <Card aria-label="Scan a QR code" style={styles.panel} onPress={startScanning}>
       <Viewfinder>
-        <Icon icon={QrCode} size="xl" color="textSecondary" />
+        <QrCode size={QR_ICON_SIZE} color={colors.textSecondary} strokeWidth={1.5} />
       </Viewfinder>
       <Text variant="bodyStrong" color="tint">
         Scan a QR code

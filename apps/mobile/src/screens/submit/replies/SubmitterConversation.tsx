@@ -69,7 +69,7 @@ export function SubmitterConversation({ savedReply }: { savedReply: SavedReply }
         )}
         {messages && messageCount === 0 && (
           <Text variant="caption" color="textSecondary" align="center">
-            No reply yet. Check back here: we can’t notify you, because we don’t know who you are.
+            No reply yet. Check back here: we keep no way to contact you.
           </Text>
         )}
         {unsentFollowUps.map((followUp) => (
