@@ -44,7 +44,7 @@ export function Dialog({
       backdropOpacity={1}
       backdropTransitionInTiming={durationsMs.fade}
       backdropTransitionOutTiming={durationsMs.fade}
-      deviceHeight={frame.height}
+      deviceHeight={frame.y + frame.height}
       deviceWidth={frame.width}
       statusBarTranslucent
       onBackButtonPress={onCancel}

@@ -15,6 +15,8 @@ interface ScreenBodyProps extends Pick<ScrollViewProps, 'children' | 'refreshCon
   padded?: boolean;
   /** A `Footer` that stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** The space between the focused field and the keyboard. By default it clears the footer. */
+  bottomOffset?: number;
 }
 
 /** Scrolling content that keeps the focused field clear of the keyboard and the footer. */

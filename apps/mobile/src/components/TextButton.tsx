@@ -30,6 +30,7 @@ export function TextButton({
       role="button"
       aria-label={accessibilityLabel}
       disabled={disabled}
+      hitSlop={{ left: spacing.md, right: spacing.md }}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
@@ -45,9 +46,7 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
-    minWidth: sizes.touchTarget,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
   },

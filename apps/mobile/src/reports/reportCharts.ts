@@ -1,5 +1,5 @@
 import type { Analytics, CategoryCount } from '../api/generated';
-import { listCategoryBars } from '../charts/categoryBars';
+import { listCategoryBars, TOP_CATEGORY_COUNT } from '../charts/categoryBars';
 import {
   computeHeatmapLayout,
   describeHeatmap,
@@ -50,7 +50,7 @@ export function renderTrendChart(analytics: Analytics): Html {
 }
 
 export function renderCategoryChart(categories: CategoryCount[]): Html {
-  const bars = listCategoryBars(categories).map(
+  const bars = listCategoryBars(categories.slice(0, TOP_CATEGORY_COUNT)).map(
     ({ label, count, percentage }) => html`
       <div class="bar">
         <span class="bar-label" dir="auto">${label}</span>
@@ -59,7 +59,8 @@ export function renderCategoryChart(categories: CategoryCount[]): Html {
       </div>
     `,
   );
-  return renderChart('Categories', '', bars);
+  const note = bars.length < categories.length ? `Top ${bars.length} of ${categories.length}` : '';
+  return renderChart('Categories', note, bars);
 }
 
 export function renderHeatmapChart(heatmap: number[][]): Html {

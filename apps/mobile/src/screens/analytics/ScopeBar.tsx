@@ -67,6 +67,6 @@ export function ScopeBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.screenMargin },
+  bar: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.xs },
   period: { maxWidth: '70%' },
 });

@@ -27,21 +27,21 @@ export function describeInsight(insight: Insight): InsightDescription {
     case 'category_rising':
       return {
         icon: TrendingUp,
-        title: `${category} is rising`,
+        title: `“${category}” is rising`,
         caption: `${quantity}, up from ${previousCount}`,
         filters: { category },
       };
     case 'category_falling':
       return {
         icon: TrendingDown,
-        title: `${category} is falling`,
+        title: `“${category}” is falling`,
         caption: `${quantity}, down from ${previousCount}`,
         filters: { category },
       };
     case 'top_category':
       return {
         icon: Tag,
-        title: `${category} comes up most`,
+        title: `“${category}” comes up most`,
         caption: `${quantity} in this period`,
         filters: { category },
       };

@@ -2,8 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 
 import { Column, ErrorText, Footer, IconButton, Row, TextField } from '../../components';
-import { formatQuantity } from '../../format/numbers';
-import { countCharacters, normalizeText } from '../../format/text';
+import { getExcessLengthError, normalizeText } from '../../format/text';
 import { getServices } from '../../services';
 
 const MAX_MESSAGE_LENGTH = 2_000;
@@ -18,13 +17,13 @@ interface ComposerProps {
 }
 
 export function Composer({ label, draft, onChangeDraft, onSend }: ComposerProps): ReactElement {
-  const length = countCharacters(draft);
-  const excessLength = length - MAX_MESSAGE_LENGTH;
-  const canSend = length > 0 && excessLength <= 0;
+  const body = normalizeText(draft);
+  const lengthError = getExcessLengthError(body, MAX_MESSAGE_LENGTH);
+  const canSend = body !== '' && lengthError === null;
 
   function sendDraft(): void {
     getServices().haptics.playSuccess();
-    onSend(normalizeText(draft));
+    onSend(body);
   }
 
   return (
@@ -51,9 +50,7 @@ export function Composer({ label, draft, onChangeDraft, onSend }: ComposerProps)
           onPress={sendDraft}
         />
       </Row>
-      {excessLength > 0 && (
-        <ErrorText message={`That is ${formatQuantity(excessLength, 'character')} too long.`} />
-      )}
+      {lengthError && <ErrorText message={lengthError} />}
     </Footer>
   );
 }

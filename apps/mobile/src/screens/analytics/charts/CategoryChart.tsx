@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { CategoryCount } from '../../../api/generated';
-import { listCategoryBars } from '../../../charts/categoryBars';
+import { listCategoryBars, TOP_CATEGORY_COUNT } from '../../../charts/categoryBars';
 import { Column, Field, Row, Text, TextButton } from '../../../components';
 import { formatNumber } from '../../../format/numbers';
 import { createStyles, spacing } from '../../../theme';
@@ -12,7 +12,7 @@ const COUNT_COLUMN_WIDTH = 56;
 export function CategoryChart({ categories }: { categories: CategoryCount[] }): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const bars = listCategoryBars(categories, isExpanded ? Infinity : undefined);
+  const bars = listCategoryBars(isExpanded ? categories : categories.slice(0, TOP_CATEGORY_COUNT));
   return (
     <Field label="Categories">
       {bars.map(({ label, count, percentage }, index) => (
@@ -29,7 +29,10 @@ export function CategoryChart({ categories }: { categories: CategoryCount[] }): 
         </Row>
       ))}
       {bars.length < categories.length && (
-        <TextButton label="Show all categories" onPress={() => setIsExpanded(true)} />
+        <TextButton
+          label={`Show all ${categories.length} categories`}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </Field>
   );
