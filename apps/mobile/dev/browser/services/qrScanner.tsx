@@ -9,8 +9,9 @@ const FOREIGN_CODE = { url: 'https://menu.example/lunch', question: 'A code that
 /** A camera reports the same code once per frame. */
 const FRAME_COUNT = 20;
 
-function BrowserQrScannerView({ onScan, onError }: QrScannerViewProps): ReactElement {
+function BrowserQrScannerView({ onScan, onError }: QrScannerViewProps): ReactElement | null {
   const { data: fixtures } = useDevQuery(fetchFixtures);
+  if (!fixtures) return null;
 
   function emitFrames(text: string): void {
     for (let index = 0; index < FRAME_COUNT; index += 1) onScan(text);
@@ -18,16 +19,15 @@ function BrowserQrScannerView({ onScan, onError }: QrScannerViewProps): ReactEle
 
   return (
     <div className="system-ui scanner" role="group" aria-label="Simulated camera">
-      {fixtures &&
-        [...fixtures.boxes, FOREIGN_CODE].map(({ url, question }) => (
-          <button key={url} type="button" onClick={() => emitFrames(url)}>
-            {question}
-            <span aria-hidden>
-              <QrCode value={url} size={64} />
-              <small>Tap to scan</small>
-            </span>
-          </button>
-        ))}
+      {[...fixtures.boxes, FOREIGN_CODE].map(({ url, question }) => (
+        <button key={url} type="button" onClick={() => emitFrames(url)}>
+          {question}
+          <span aria-hidden>
+            <QrCode value={url} size={64} />
+            <small>Tap to scan</small>
+          </span>
+        </button>
+      ))}
       <button type="button" onClick={onError}>
         Make the camera fail
       </button>
