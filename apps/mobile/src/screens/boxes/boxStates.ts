@@ -20,11 +20,12 @@ const STATE_ORDER: EffectiveState[] = [
   'draft',
 ];
 
-/** Returns open boxes first and drafts last, with the newest first within each state. */
+/** Returns open boxes first and drafts last; within a state, by unread count, then newest first. */
 export function sortBoxes(boxes: OwnerBox[]): OwnerBox[] {
   return [...boxes].sort(
     (first, second) =>
       STATE_ORDER.indexOf(first.effectiveState) - STATE_ORDER.indexOf(second.effectiveState) ||
+      second.unreadCount - first.unreadCount ||
       Date.parse(second.createdAt) - Date.parse(first.createdAt),
   );
 }
