@@ -25,6 +25,7 @@ from unsaid.health import router as health_router
 from unsaid.inbox.router import router as inbox_router
 from unsaid.integrations.router import router as integrations_router
 from unsaid.jobs.schedule import run_jobs
+from unsaid.pages.error_pages import render_error_page
 from unsaid.pages.router import router as pages_router
 from unsaid.realtime.server import RealtimeServer
 from unsaid.submissions.router import router as submissions_router
@@ -76,7 +77,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
     # Each middleware wraps the ones added before it.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
-    add_error_handling(app)
+    add_error_handling(app, render_error_page)
     app.add_middleware(DefaultHeadersMiddleware)
     app.add_middleware(realtime.wrap_app)
     return app

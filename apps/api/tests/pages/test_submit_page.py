@@ -1,8 +1,9 @@
 import pytest
 from sqlalchemy.exc import OperationalError
 
-from tests.pages.browser import open_box_page, open_page
+from tests.pages.browser import Page, open_box_page, open_page
 from unsaid.boxes.models import BoxStatus, IdentityMode
+from unsaid.core.server import MAX_BODY_BYTES
 from unsaid.pages.formatting import format_reply_token
 from unsaid.submissions.models import Suggestion
 
@@ -38,6 +39,21 @@ def test_invalid_body_is_shown_again_with_an_error(client, box, body):
     assert (page.fields["body"], page.fields["category"]) == (body, "Tools")
 
 
+def test_form_over_the_size_limit_gets_a_page(client, box):
+    page = open_box_page(client, box).submit_form("submit", body="x" * MAX_BODY_BYTES)
+
+    assert page.response.status_code == 413
+    assert "That was too long to send" in page.text
+
+
+@pytest.mark.parametrize("path", ["/b/{slug}", "/replies"])
+def test_form_with_an_unknown_action_gets_a_page(client, box, path):
+    response = client.post(path.format(slug=box.slug), data={"action": "unknown"})
+
+    assert response.status_code == 422
+    assert "We couldn’t read that form" in Page(client, response).text
+
+
 def test_long_name_is_shown_again_with_an_error(client, factory, owner):
     box = factory.create_box(owner, identity_mode=IdentityMode.OPTIONAL_NAME)
 
@@ -54,13 +70,14 @@ def test_name_is_dropped_if_the_box_has_become_anonymous(client, box):
     assert "It’s in the box." in page.submit_form("submit").text
 
 
-def test_removed_category_is_reported(client, box, update_box):
+def test_removed_category_is_reported_and_keeps_the_text(client, box, update_box):
     form_page = open_box_page(client, box)
     update_box(box, categories=[])
 
     page = form_page.submit_form("submit", body=BODY, category="Tools")
 
     assert "That category has been removed." in page.text
+    assert page.fields["body"] == BODY
     assert "It’s in the box." in page.submit_form("submit").text
 
 
@@ -136,7 +153,7 @@ def test_box_closed_while_typing_shows_only_the_typed_text(client, box, update_b
     assert box.question not in page.response.text
 
 
-@pytest.mark.parametrize("slug", ["a-draft", "unknown", "%00"])
+@pytest.mark.parametrize("slug", ["a-draft", "unknown", "%00", "extra/segment"])
 def test_draft_or_unknown_slug_is_not_found(client, factory, owner, slug):
     factory.create_box(owner, slug="a-draft", status=BoxStatus.DRAFT)
 

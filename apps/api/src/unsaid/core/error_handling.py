@@ -1,12 +1,12 @@
-"""Converts every failure of a request to an `ErrorResponse`."""
+"""Converts every failure of a request to an `ErrorResponse`, or to a page for a browser."""
 
 import logging
-from collections.abc import Iterable
+from collections.abc import Awaitable, Callable, Iterable
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from psycopg.errors import ForeignKeyViolation
+from psycopg.errors import ForeignKeyViolation, UniqueViolation
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -26,11 +26,24 @@ _FRAMEWORK_ERRORS = {
     413: (ErrorCode.PAYLOAD_TOO_LARGE, "The request body exceeds the route's size limit."),
 }
 
+_ExceptionHandler = Callable[[Request, Exception], Awaitable[Response]]
 
-def add_error_handling(app: FastAPI) -> None:
+
+def add_error_handling(
+    app: FastAPI, render_error_page: Callable[[Request, ApiError], Response | None]
+) -> None:
+    """The response is JSON whenever `render_error_page` returns None."""
+
+    async def handle_exception(request: Request, exception: Exception) -> Response:
+        error = to_api_error(exception)
+        response = render_error_page(request, error) or _build_json_response(error)
+        if isinstance(exception, HTTPException):
+            response.headers.update(exception.headers or {})
+        return response
+
     for exception_class in (ApiError, RequestValidationError, HTTPException):
-        app.add_exception_handler(exception_class, _handle_exception)
-    app.add_middleware(ErrorMiddleware)
+        app.add_exception_handler(exception_class, handle_exception)
+    app.add_middleware(ErrorMiddleware, handle_exception=handle_exception)
 
 
 def to_api_error(exception: Exception) -> ApiError:
@@ -45,6 +58,8 @@ def to_api_error(exception: Exception) -> ApiError:
             return ApiError(*_FRAMEWORK_ERRORS[exception.status_code])
         case StaleDataError() | IntegrityError(orig=ForeignKeyViolation()):
             return ApiError(ErrorCode.NOT_FOUND, "A concurrent request deleted the resource.")
+        case IntegrityError(orig=UniqueViolation()):
+            return ApiError(ErrorCode.CONFLICT, "A concurrent request used the same id.")
         case OperationalError() | PoolTimeoutError():
             logger.error("The database is unavailable", exc_info=exception)
             return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable.")
@@ -69,8 +84,9 @@ def get_field_errors(errors: Iterable[ErrorDetails]) -> dict[str, str]:
 class ErrorMiddleware:
     """Covers what exception handlers cannot: unhandled exceptions and Starlette's plain 413."""
 
-    def __init__(self, app: ASGIApp) -> None:
+    def __init__(self, app: ASGIApp, handle_exception: _ExceptionHandler) -> None:
         self._app = app
+        self._handle_exception = handle_exception
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -85,26 +101,24 @@ class ErrorMiddleware:
             if status_code != 413:
                 await send(message)
 
+        async def send_error(exception: Exception) -> None:
+            response = await self._handle_exception(Request(scope), exception)
+            await response(scope, receive, send)
+
         try:
             await self._app(scope, receive, send_unless_too_large)
         except Exception as exception:
             if status_code is not None:
                 # The server must abort the connection, or a partial body would look complete.
                 raise
-            await _build_response(exception)(scope, receive, send)
+            await send_error(exception)
         if status_code == 413:
-            await _build_response(HTTPException(413))(scope, receive, send)
+            await send_error(HTTPException(413))
 
 
-async def _handle_exception(request: Request, exception: Exception) -> JSONResponse:
-    return _build_response(exception)
-
-
-def _build_response(exception: Exception) -> JSONResponse:
-    error = to_api_error(exception)
+def _build_json_response(error: ApiError) -> JSONResponse:
     content = ErrorResponse.model_validate(error).model_dump(by_alias=True, exclude_none=True)
-    headers = exception.headers if isinstance(exception, HTTPException) else None
-    response = JSONResponse(content, error.status_code, headers)
+    response = JSONResponse(content, error.status_code)
     if error.retry_after_seconds is not None:
         response.headers["Retry-After"] = str(error.retry_after_seconds)
     if error.code is ErrorCode.UNAUTHORIZED:

@@ -37,15 +37,12 @@ async def show_box_page(
     channel_token: Annotated[str | None, Query(alias="c")] = None,
 ) -> Response:
     form = SubmitForm(channel_token=_parse_channel_token(channel_token))
-    try:
-        published = await get_active_box(context, slug)
-        if published.box.slug != slug:
-            return _redirect_to_slug(request, published.box.slug)
-        if form.channel_token and not is_link_preview(request):
-            await count_open(context, published.box, form.channel_token)
-        return await _render_next_step(request, context, ip_address, published, form)
-    except Exception as exception:
-        return render_page("notice.html", error=to_api_error(exception), unsent_text="")
+    published = await get_active_box(context, slug)
+    if published.box.slug != slug:
+        return _redirect_to_slug(request, published.box.slug)
+    if form.channel_token and not is_link_preview(request):
+        await count_open(context, published.box, form.channel_token)
+    return await _render_next_step(request, context, ip_address, published, form)
 
 
 @router.post("/b/{slug}")

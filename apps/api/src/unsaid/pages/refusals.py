@@ -53,6 +53,13 @@ _NOTICES = {
     ErrorCode.CONFLICT: Notice(
         "This page was out of date", "Your text has not been sent. Check it and send it now."
     ),
+    ErrorCode.PAYLOAD_TOO_LARGE: Notice(
+        "That was too long to send",
+        f"Nothing was sent. Go back and keep it to {MAX_BODY_LENGTH:,} characters.",
+    ),
+    ErrorCode.VALIDATION_FAILED: Notice(
+        "We couldn’t read that form", "Nothing was sent. Open the link again to start over."
+    ),
     ErrorCode.MESSAGE_LIMIT_REACHED: Notice(
         "This conversation is full", "You can still read replies, or send a new suggestion."
     ),
