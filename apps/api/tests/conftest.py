@@ -189,6 +189,7 @@ def production_environment(settings, database, smtp_server, certificate_path, ap
         "MAIL_FROM": "no-reply@unsaid.example",
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(smtp_server.port),
+        "EMAIL_CODE_RESPONSE_SECONDS": "0",
         "SSL_CERT_FILE": str(certificate_path),
         # The fake does not speak TLS, so Apple sign-in answers service_unavailable.
         "APPLE_URL": apple_url.replace("http:", "https:"),

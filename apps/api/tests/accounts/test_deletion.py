@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from tests.support.factories import build_bearer_headers, generate_reply_token
 from tests.support.servers import wait_until
-from unsaid.access.models import VerificationAttempt
+from unsaid.access.models import VerificationAttempt, VerificationReceipt
 from unsaid.auth.models import SignInToken
 from unsaid.boxes.models import ChannelKind, ShareChannel, SlugReservation
 from unsaid.core.clock import get_current_time
@@ -33,6 +33,7 @@ def populate_account(factory, owner):
     factory.insert_row(
         VerificationAttempt(box_id=box.id, email_hash=b"a", code_hash=b"b", expires_at=now)
     )
+    factory.insert_row(VerificationReceipt(box_id=box.id, code_hash=b"b", expires_at=now))
     return box
 
 

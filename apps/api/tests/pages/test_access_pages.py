@@ -4,8 +4,9 @@ from datetime import timedelta
 import pytest
 
 from tests.pages.browser import open_page
+from tests.support.servers import run_concurrently
+from tests.support.smtp import simulate_mail_outage
 from unsaid.core.clock import get_current_time
-from unsaid.core.errors import ApiError, ErrorCode
 
 BODY = "Line one of the suggestion.\r\nLine two."
 EMAIL = "sam@example.edu"
@@ -109,13 +110,9 @@ def test_refused_email_is_shown_again_and_gets_no_code(email_page, mailer, email
     assert not mailer.sent
 
 
-def test_mail_outage_keeps_the_email(email_page, mailer, monkeypatch):
-    async def raise_mail_error(mail):
-        raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The email could not be sent.")
-
-    monkeypatch.setattr(mailer, "send", raise_mail_error)
-
-    page = email_page.submit_form("request_code", email=EMAIL)
+def test_mail_outage_keeps_the_email(email_page, mailer):
+    with simulate_mail_outage(mailer):
+        page = email_page.submit_form("request_code", email=EMAIL)
 
     assert "We couldn’t send the code" in page.text
     assert page.fields["email"] == EMAIL
@@ -173,3 +170,30 @@ def test_email_can_be_changed_at_the_code_step(code_page, mailer):
     code_page.submit_form("change_email").submit_form("request_code", email="alex@example.edu")
 
     assert mailer.sent[-1].to == "alex@example.edu"
+
+
+def test_resent_email_form_sends_one_code_that_works(email_page, mailer):
+    _, code_page = run_concurrently(
+        lambda _: email_page.submit_form("request_code", email=EMAIL), 2
+    )
+
+    page = code_page.submit_form("verify_code", code=get_last_code(mailer))
+
+    assert len(mailer.sent) == 1
+    assert "Your suggestion" in page.text
+
+
+def test_email_form_resent_with_another_email_sends_a_new_code(email_page, mailer):
+    email_page.submit_form("request_code", email=EMAIL)
+
+    email_page.submit_form("request_code", email="alex@example.edu")
+
+    assert [mail.to for mail in mailer.sent] == [EMAIL, "alex@example.edu"]
+
+
+def test_resent_code_form_needs_no_new_code(code_page, mailer):
+    code_page.submit_form("verify_code", code=get_last_code(mailer))
+
+    page = code_page.submit_form("verify_code", code=get_last_code(mailer))
+
+    assert "It’s in the box." in page.submit_form("submit", body=BODY).text

@@ -6,6 +6,7 @@ import ssl
 from contextlib import contextmanager
 from datetime import timedelta
 from ipaddress import ip_address
+from unittest.mock import patch
 
 from aiosmtpd.controller import Controller
 from cryptography import x509
@@ -15,6 +16,7 @@ from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption,
 
 from tests.support.servers import find_free_port
 from unsaid.core.clock import get_current_time
+from unsaid.core.errors import ApiError, ErrorCode
 
 
 def write_certificate(path):
@@ -73,3 +75,9 @@ def run_smtp_server(**controller_options):
         yield server
     finally:
         controller.stop()
+
+
+def simulate_mail_outage(mailer):
+    """Make the in-memory `mailer` fail as `SmtpMailer` does, for the duration of a `with` block."""
+    error = ApiError(ErrorCode.MAIL_UNAVAILABLE, "The email could not be sent.")
+    return patch.object(mailer, "send", side_effect=error)

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from unsaid.access import email_codes, passwords
+from unsaid.access import email_codes, email_verification, passwords
 from unsaid.access.dependencies import CurrentClient
 from unsaid.access.schemas import (
     AccessGrant,
@@ -9,7 +9,7 @@ from unsaid.access.schemas import (
     EmailCodeVerification,
     PasswordVerification,
 )
-from unsaid.core.dependencies import IpAddress, RequestContext
+from unsaid.core.dependencies import RequestContext
 
 router = APIRouter(prefix="/public/boxes/{slug}", tags=["access"])
 
@@ -24,10 +24,13 @@ async def verify_box_password(
 
 @router.post("/email-codes", status_code=201)
 async def request_email_code(
-    context: RequestContext, ip_address: IpAddress, slug: str, body: EmailCodeRequest
+    context: RequestContext, client: CurrentClient, slug: str, body: EmailCodeRequest
 ) -> EmailCodeAttempt:
-    """Send a code, which cancels the previous one. A box with a password needs `accessToken`."""
-    return await email_codes.request_email_code(context, slug, body, ip_address)
+    """Send a code, which cancels the previous one. A box with a password needs `accessToken`.
+
+    If other clients have used up the recipient's limit, the answer is the same but no mail is sent.
+    """
+    return await email_codes.request_email_code(context, slug, body, client)
 
 
 @router.post("/email-codes/verify")
@@ -35,4 +38,4 @@ async def verify_email_code(
     context: RequestContext, slug: str, body: EmailCodeVerification
 ) -> AccessGrant:
     """Exchange the code for an access token that covers both gates, for one suggestion."""
-    return await email_codes.verify_email_code(context, slug, body)
+    return await email_verification.verify_email_code(context, slug, body)

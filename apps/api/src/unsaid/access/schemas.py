@@ -1,7 +1,7 @@
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
 from unsaid.boxes.fields import MAX_PASSWORD_LENGTH
 from unsaid.core.schemas import Email, Schema, Text
@@ -24,6 +24,7 @@ class PasswordVerification(Schema):
 
 
 class EmailCodeRequest(Schema):
+    request_id: UUID = Field(default_factory=uuid4, description="Makes the request safe to replay.")
     email: Email
     access_token: AccessToken | None = None
 

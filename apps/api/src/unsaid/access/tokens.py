@@ -10,10 +10,11 @@ from typing import Any
 from uuid import UUID
 
 import jwt
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from unsaid.access.models import SpentAccessToken
+from unsaid.access.models import SpentAccessToken, VerificationReceipt
 from unsaid.boxes.models import Box, EmailMode
 from unsaid.core.clock import get_current_time
 from unsaid.core.encryption import KeyPurpose, Keyring
@@ -61,11 +62,17 @@ def verify_access_token(keyring: Keyring, box: Box, access_token: str | None) ->
     return EmailClaims(UUID(claims["jti"]), claims["domain"])
 
 
+def get_latest_token_expiry(hour_start: datetime) -> datetime:
+    """Return the time by which every token issued in the hour from `hour_start` has expired."""
+    return hour_start + timedelta(hours=1) + ACCESS_TOKEN_LIFETIME
+
+
 async def spend_access_token(session: AsyncSession, jti: UUID, hour_start: datetime) -> None:
-    """Record `jti` until every token issued in the hour from `hour_start` has expired."""
+    """Record `jti` until its tokens have expired, and prevent new tokens for it."""
+    await session.execute(delete(VerificationReceipt).filter_by(jti=jti))
     inserted_jti = await session.scalar(
         insert(SpentAccessToken)
-        .values(jti=jti, expires_at=hour_start + timedelta(hours=1) + ACCESS_TOKEN_LIFETIME)
+        .values(jti=jti, expires_at=get_latest_token_expiry(hour_start))
         .on_conflict_do_nothing()
         .returning(SpentAccessToken.jti)
     )

@@ -22,17 +22,16 @@ SIGN_IN_TOKEN_LIFETIME_MINUTES = 15
 async def send_sign_in_link(context: Context, email: str, ip_address: str) -> None:
     """Reads no owner row, so the response cannot reveal whether `email` has an account."""
     await _count_sign_in(context, ip_address)
-    await context.limiter.count_request(
-        context.settings.rate_limits.sign_in_links_per_recipient, "sign-in-link", email
-    )
-    mail = render_mail(
-        "sign_in",
-        to=email,
-        subject="Sign in to Unsaid",
-        url=await create_sign_in_url(context, email),
-        lifetime_minutes=SIGN_IN_TOKEN_LIFETIME_MINUTES,
-    )
-    await context.mailer.send(mail)
+    limit = context.settings.rate_limits.sign_in_links_per_recipient
+    async with context.limiter.reserve_request(limit, "sign_in_link", email):
+        mail = render_mail(
+            "sign_in",
+            to=email,
+            subject="Sign in to Unsaid",
+            url=await create_sign_in_url(context, email),
+            lifetime_minutes=SIGN_IN_TOKEN_LIFETIME_MINUTES,
+        )
+        await context.mailer.send(mail)
 
 
 async def create_sign_in_url(context: Context, email: str) -> str:
@@ -80,7 +79,7 @@ async def sign_in_with_apple(
 
 async def _count_sign_in(context: Context, ip_address: str) -> None:
     await context.limiter.count_request(
-        context.settings.rate_limits.sign_ins_per_ip_address, "sign-in", ip_address
+        context.settings.rate_limits.sign_ins_per_ip_address, "sign_in", ip_address
     )
 
 

@@ -3,7 +3,15 @@
 import re
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, BeforeValidator, HttpUrl, PositiveInt, SecretStr
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    HttpUrl,
+    NonNegativeFloat,
+    PositiveInt,
+    SecretStr,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from unsaid.core.schemas import Email
@@ -102,3 +110,5 @@ class Settings(EncryptionSettings):
     ] = []
 
     rate_limits: RateLimits = RateLimits()
+    # Longer than an SMTP exchange, so that the duration does not show whether a code was sent.
+    email_code_response_seconds: NonNegativeFloat = 2

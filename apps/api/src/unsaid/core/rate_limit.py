@@ -1,4 +1,4 @@
-"""Sliding-window rate limits and the lockout after wrong passwords."""
+"""Rate limits and the lockout after wrong passwords."""
 
 import math
 from collections.abc import AsyncIterator
@@ -11,6 +11,15 @@ from unsaid.core.errors import ApiError, ErrorCode
 from unsaid.core.rate_limit_stores import RateLimitStore
 
 
+class RateLimitError(ApiError):
+    def __init__(self, limit: RateLimit, retry_after_seconds: float) -> None:
+        super().__init__(
+            ErrorCode.RATE_LIMITED,
+            f"The limit is {limit.count} requests per {limit.window_seconds} seconds.",
+            retry_after_seconds=_round_up_delay(retry_after_seconds),
+        )
+
+
 class RateLimiter:
     """`key_parts` name the action and the caller. The store receives only their HMAC."""
 
@@ -19,15 +28,26 @@ class RateLimiter:
         self._keyring = keyring
 
     async def count_request(self, limit: RateLimit, *key_parts: str | UUID) -> None:
-        """Count one request, or raise rate_limited if the window is full."""
+        """Count one request, or raise rate_limited if the sliding window is full."""
         key = self._build_key("window", key_parts)
         retry_after_seconds = await self._store.acquire_slot(key, limit)
         if retry_after_seconds is not None:
-            raise ApiError(
-                ErrorCode.RATE_LIMITED,
-                f"The limit is {limit.count} requests per {limit.window_seconds} seconds.",
-                retry_after_seconds=_round_up_delay(retry_after_seconds),
-            )
+            raise RateLimitError(limit, retry_after_seconds)
+
+    @asynccontextmanager
+    async def reserve_request(
+        self, limit: RateLimit, *key_parts: str | UUID
+    ) -> AsyncIterator[None]:
+        """Like `count_request` with a fixed window, but refund the request if the block raises."""
+        key = self._build_key("reservations", key_parts)
+        request_count = await self._store.increment(key, 1, limit.window_seconds)
+        try:
+            if request_count > limit.count:
+                raise RateLimitError(limit, await self._store.get_ttl(key))
+            yield
+        except Exception:
+            await self._store.increment(key, -1, limit.window_seconds)
+            raise
 
     async def check_password_lock(self, *key_parts: str | UUID) -> None:
         """Raise password_locked during a lock, without counting an attempt."""

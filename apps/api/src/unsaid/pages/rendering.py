@@ -48,7 +48,7 @@ _templates = Environment(
 )
 _templates.filters.update(format_age=format_age, format_reply_token=format_reply_token)
 _templates.globals.update(
-    generate_message_id=uuid4,
+    generate_uuid=uuid4,
     get_asset_url=_get_asset_url,
     get_contrast_color=get_contrast_color,
     max_body_length=MAX_BODY_LENGTH,

@@ -1,11 +1,13 @@
 """The steps from a box's link to its reply code. All state travels in the form's fields."""
 
 from enum import StrEnum, auto
+from uuid import UUID, uuid4
 
 from pydantic import BaseModel, Field
 
 from unsaid.access.client import ClientIdentity
-from unsaid.access.email_codes import request_email_code, verify_email_code
+from unsaid.access.email_codes import request_email_code
+from unsaid.access.email_verification import verify_email_code
 from unsaid.access.passwords import check_password_lock, verify_password
 from unsaid.access.schemas import EmailCodeRequest, EmailCodeVerification, PasswordVerification
 from unsaid.boxes.models import EmailMode
@@ -50,6 +52,7 @@ class SubmitForm(BaseModel):
     reply_token: str = Field(default_factory=generate_reply_token)
     channel_token: str | None = None
     access_token: str | None = None
+    request_id: UUID = Field(default_factory=uuid4)
     attempt_id: str = ""
     password: str = ""
     email: str = ""
@@ -111,7 +114,7 @@ async def _run_action(
             return _get_step_after_password(box)
         case SubmitAction.REQUEST_CODE | SubmitAction.RESEND_CODE:
             code_request = EmailCodeRequest.model_validate(form)
-            attempt = await request_email_code(context, box.slug, code_request, client.ip_address)
+            attempt = await request_email_code(context, box.slug, code_request, client)
             form.attempt_id = str(attempt.attempt_id)
             return SubmitStep.CODE
         case SubmitAction.CHANGE_EMAIL:

@@ -294,7 +294,7 @@ def upgrade() -> None:
         "verification_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("box_id", sa.Uuid(), nullable=False),
-        sa.Column("email_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("email_hash", sa.LargeBinary(), nullable=True),
         sa.Column("code_hash", sa.LargeBinary(), nullable=False),
         sa.Column("domain", sa.Text(), nullable=True),
         sa.Column("failure_count", sa.Integer(), nullable=False),
@@ -306,9 +306,36 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_attempts")),
-        sa.UniqueConstraint(
-            "box_id", "email_hash", name=op.f("uq_verification_attempts_box_id_email_hash")
+    )
+    op.create_index(
+        op.f("ix_verification_attempts_box_id_email_hash"),
+        "verification_attempts",
+        ["box_id", "email_hash"],
+        unique=False,
+    )
+    op.create_table(
+        "verification_receipts",
+        sa.Column("jti", sa.Uuid(), nullable=False),
+        sa.Column("box_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("domain", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["box_id"],
+            ["boxes.id"],
+            name=op.f("fk_verification_receipts_box_id"),
+            ondelete="CASCADE",
         ),
+        sa.PrimaryKeyConstraint("jti", name=op.f("pk_verification_receipts")),
+    )
+    op.create_index(
+        op.f("ix_verification_receipts_box_id"), "verification_receipts", ["box_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_verification_receipts_code_hash"),
+        "verification_receipts",
+        ["code_hash"],
+        unique=False,
     )
     op.create_table(
         "messages",
@@ -341,6 +368,12 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_messages_suggestion_id_sequence"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_verification_receipts_code_hash"), table_name="verification_receipts")
+    op.drop_index(op.f("ix_verification_receipts_box_id"), table_name="verification_receipts")
+    op.drop_table("verification_receipts")
+    op.drop_index(
+        op.f("ix_verification_attempts_box_id_email_hash"), table_name="verification_attempts"
+    )
     op.drop_table("verification_attempts")
     op.drop_index(
         "ix_suggestions_unread", table_name="suggestions", postgresql_where=sa.text("NOT read")

@@ -24,7 +24,7 @@ function enhanceTextArea(textArea) {
   updateHints();
 }
 
-// A second request would cancel or spend the email code of the first.
+// A second request would count a wrong password or email code twice.
 function ignoreDoubleSubmit(event) {
   if (isSubmitting) {
     event.preventDefault();

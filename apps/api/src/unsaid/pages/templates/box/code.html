@@ -3,6 +3,7 @@
 {% from "macros/steps.html" import render_step_heading with context %}
 
 {% block step %}
+  {{ forms.render_id_field("request_id") }}
   {{ forms.render_hidden_fields("email", "attempt_id") }}
   {% call render_step_heading("Enter the 6-digit code") %}
     We sent {{ "a new one" if form.action == "resend_code" and not error else "it" }} to your

@@ -4,6 +4,7 @@
 {% from "macros/steps.html" import render_step_heading with context %}
 
 {% block step %}
+  {{ forms.render_id_field("request_id") }}
   {% call render_step_heading("Confirm your email") %}
     {% if box.email_mode == "domains" %}
       This box is for people with an address at {{ box.allowed_domains | join(" or ") }}.

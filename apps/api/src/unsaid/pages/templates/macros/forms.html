@@ -46,10 +46,14 @@
   </div>
 {% endmacro %}
 
-{# The message id makes a resent form a replay. #}
+{# The id makes a resent form a replay. #}
+{% macro render_id_field(name) %}
+  <input type="hidden" name="{{ name }}" value="{{ generate_uuid() }}">
+{% endmacro %}
+
 {% macro render_follow_up_fields(label) %}
   {{ render_hidden_fields("reply_token") }}
-  <input type="hidden" name="message_id" value="{{ generate_message_id() }}">
+  {{ render_id_field("message_id") }}
   {{ render_text_area("body", label, "Follow up anonymously", 4, max_message_length) }}
 {% endmacro %}
 
