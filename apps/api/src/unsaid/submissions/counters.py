@@ -4,7 +4,7 @@ Submissions to one box queue on these row locks until commit, so the statements 
 and run on the connection, without the ORM session's bookkeeping.
 """
 
-from sqlalchemy import bindparam, case, update
+from sqlalchemy import bindparam, case, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -27,12 +27,16 @@ _INCREMENT_BOX = (
 )
 _INCREMENT_USAGE = (
     insert(UsageMonth)
-    .values(submission_count=1)
+    .values(owner_id=bindparam("usage_owner_id"), month=bindparam("month"), submission_count=1)
     .on_conflict_do_update(
         index_elements=[UsageMonth.owner_id, UsageMonth.month],
         set_={"submission_count": UsageMonth.submission_count + 1},
     )
     .returning(UsageMonth.submission_count)
+)
+# One round trip for both, which shortens the wait for the locks.
+_INCREMENT_BOX_AND_USAGE = select(
+    select(_INCREMENT_BOX.cte()).scalar_subquery(), select(_INCREMENT_USAGE.cte()).scalar_subquery()
 )
 _INCREMENT_CHANNEL = (
     update(ShareChannel)
@@ -50,12 +54,12 @@ async def count_submission(
     """Increment the counters, or raise box_closed if a concurrent submission took the last slot."""
     box = published.box
     month = format_month(get_current_time())
-    box_result = await connection.execute(_INCREMENT_BOX, {"box_id": box.id, "month": month})
-    usage_result = await connection.execute(
-        _INCREMENT_USAGE, {"owner_id": box.owner_id, "month": month}
+    result = await connection.execute(
+        _INCREMENT_BOX_AND_USAGE, {"box_id": box.id, "usage_owner_id": box.owner_id, "month": month}
     )
+    box_count, usage_count = result.one()
     # Both rows are locked now, so these are the exact counts before this submission.
-    require_active_state(published, box_result.scalar_one() - 1, usage_result.scalar_one() - 1)
+    require_active_state(published, box_count - 1, usage_count - 1)
     if channel_token:
         await connection.execute(
             _INCREMENT_CHANNEL, {"channel_box_id": box.id, "channel_token": channel_token}
