@@ -1,8 +1,9 @@
 import type { Request } from '@playwright/test';
 
 import type { Box } from '../../apps/mobile/src/api/generated/types.gen';
-import { createBox, createOwner, createSuggestion, sendRequest } from '../support/api';
+import { createBox, createOwner, sendRequest } from '../support/api';
 import { getButton, getField, getText, pressDialogButton, signIn } from '../support/app';
+import { fillBox } from '../support/boxes';
 import {
   CLOSED_MESSAGE,
   getBodyField,
@@ -80,7 +81,7 @@ test('the 51st suggestion of the month on the Free plan is refused', async ({ pa
   const box = await createBox(await createOwner('free'));
   await openBoxLink(page, box);
   await getBodyField(page).fill(SUGGESTION_BODY);
-  for (let index = 0; index < FREE_MONTHLY_SUBMISSIONS; index += 1) await createSuggestion(box);
+  await fillBox(box, FREE_MONTHLY_SUBMISSIONS);
 
   await pressSend(page);
 

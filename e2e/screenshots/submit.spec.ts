@@ -1,6 +1,7 @@
 import type { BoxCreate } from '../../apps/mobile/src/api/generated/types.gen';
 import { createBox, createOwner, generateEmail, sendRequest } from '../support/api';
 import { getButton, getField, getText, pressDialogButton } from '../support/app';
+import { openBoxDetail } from '../support/boxes';
 import { captureScreen } from '../support/captureScreen';
 import { blockServer, stallRequests } from '../support/network';
 import { EXTREMES } from '../support/sampleData';
@@ -78,10 +79,24 @@ test('email gate, form and reply code', async ({ page }) => {
   await captureScreen(page, 'submit-reply-code');
 });
 
-test('form with a logo', async ({ page }) => {
+test('form with a logo, and privacy', async ({ page }) => {
   await openBoxLink(page, { slug: 'northwind' });
   await expect(page.getByLabel('Logo of the box’s owner').first()).toBeVisible();
   await captureScreen(page, 'submit-form-logo');
+
+  await getButton(page, 'How privacy works').click();
+  await captureScreen(page, 'submit-privacy');
+
+  await getButton(page, 'Got it').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'submit-privacy-end');
+});
+
+test('preview from the editor', async ({ page }) => {
+  await openBoxDetail(page, { ...BRANDED_BOX, password: 'lighthouse', emailMode: 'any' });
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Preview').click();
+  await expect(getBodyField(page)).toBeVisible();
+  await captureScreen(page, 'submit-preview');
 });
 
 test('form problems', async ({ page, context }) => {

@@ -27,6 +27,7 @@ import type { Delivery } from '../../store/submitter/submission';
 import { brandPalette } from '../../theme';
 import { copyText } from '../shared/copyText';
 import { confirmForgetThread } from './confirmations';
+import { useOnThreadForgotten } from './useOnThreadForgotten';
 
 const TITLE = 'It’s in the box.';
 /** The illustration's width as a fraction of the window's height, so that it fits short phones. */
@@ -111,11 +112,7 @@ function ReplyCodeCard({ replyToken, isSaved }: Delivery): ReactElement {
 
 function ReplyCodeActions({ replyToken }: { replyToken: string }): ReactElement {
   const navigation = useRootNavigation();
-
-  async function forgetReplyToken(): Promise<void> {
-    if (await confirmForgetThread(replyToken)) navigation.popToTop();
-  }
-
+  useOnThreadForgotten(replyToken, navigation.popToTop);
   return (
     <Footer>
       <Row gap="md">
@@ -128,7 +125,11 @@ function ReplyCodeActions({ replyToken }: { replyToken: string }): ReactElement 
         />
         <Button fill label="Done" onPress={navigation.popToTop} />
       </Row>
-      <Button label="Forget on this phone" variant="text" onPress={forgetReplyToken} />
+      <Button
+        label="Forget on this phone"
+        variant="text"
+        onPress={() => confirmForgetThread(replyToken)}
+      />
     </Footer>
   );
 }

@@ -17,8 +17,7 @@ export async function confirmDiscardDraft({ slug, isDeliveryUnknown }: Draft): P
   if (isConfirmed) discardDraft(slug);
 }
 
-/** Resolves to whether the thread was forgotten. */
-export async function confirmForgetThread(replyToken: string): Promise<boolean> {
+export async function confirmForgetThread(replyToken: string): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: 'Forget on this phone?',
     message:
@@ -30,7 +29,6 @@ export async function confirmForgetThread(replyToken: string): Promise<boolean> 
     forgetThread(replyToken);
     showToast({ message: 'Forgotten on this phone.' });
   }
-  return isConfirmed;
 }
 
 export async function confirmWithdrawSuggestion(replyToken: string): Promise<void> {

@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { BoxIllustration } from '../../../brand/BoxIllustration';
 import {
@@ -20,6 +19,7 @@ import { savedReplyStore } from '../../../store/submitter/savedReplies';
 import { forgetThread } from '../../../store/submitter/threads';
 import { OfflineBanner } from '../../shared/OfflineBanner';
 import { confirmForgetThread, confirmWithdrawSuggestion } from '../confirmations';
+import { useOnThreadForgotten } from '../useOnThreadForgotten';
 import { SubmitterConversation } from './SubmitterConversation';
 
 function getMenuItems(replyToken: string): MenuItem[] {
@@ -46,14 +46,9 @@ export function SubmitterThreadScreen({
 }: StackScreenProps<'SubmitterThread'>): ReactElement {
   const { replyToken } = route.params;
   const savedReply = savedReplyStore.useRecord(replyToken);
-  const isFocused = useIsFocused();
   const menuRef = useRef<SheetHandle>(null);
   const isActive = savedReply !== undefined && !savedReply.isDeleted;
-
-  // Both Forget and Withdraw delete the saved reply.
-  useEffect(() => {
-    if (!savedReply && isFocused) navigation.goBack();
-  }, [savedReply, isFocused, navigation]);
+  useOnThreadForgotten(replyToken, navigation.goBack);
 
   return (
     <Screen>
