@@ -5,7 +5,7 @@ export const useEditorStyles = createStyles((colors) => ({
   fieldGroup: { gap: spacing.xl, paddingHorizontal: spacing.screenMargin, paddingTop: spacing.xl },
   /** A list row together with the controls below it. */
   setting: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  settingButton: { marginLeft: -spacing.lg, marginRight: spacing.sm },
+  settingButton: { marginRight: spacing.sm },
   settingControls: {
     gap: spacing.md,
     paddingHorizontal: spacing.screenMargin,

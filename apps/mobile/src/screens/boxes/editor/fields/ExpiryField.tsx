@@ -32,7 +32,8 @@ export function ExpiryField({ form: { expiresAt }, errors, onChange }: FormProps
           <ListRow
             icon={Clock}
             title="Closes"
-            value={expiresAt === null ? 'Never' : formatDateTime(expiresAt)}
+            description={expiresAt === null ? undefined : formatDateTime(expiresAt)}
+            value={expiresAt === null ? 'Never' : undefined}
             chevron={expiresAt === null}
             divider={false}
             onPress={() => setIsPickerVisible(true)}
