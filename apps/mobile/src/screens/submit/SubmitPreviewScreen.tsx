@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { type ReactElement, useState } from 'react';
 
-import { Column, Icon, Row, SegmentedControl, Text } from '../../components';
+import { Column, Icon, type Option, Row, SegmentedControl, Text } from '../../components';
 import type { StackScreenProps } from '../../navigation/routes';
 import { EMPTY_DRAFT_FIELDS } from '../../store/submitter/drafts';
 import { showToast } from '../../store/toast';
@@ -14,12 +14,12 @@ import { SuggestionForm } from './form/SuggestionForm';
 import { SubmitFrame } from './layout/SubmitFrame';
 import { getNextStep, getSteps, type SubmitStep } from './submitSteps';
 
-const STEP_LABELS: Record<SubmitStep, string> = {
-  password: 'Password',
-  email: 'Email',
-  code: 'Code',
-  form: 'Form',
-};
+/** The code step has no option of its own: it follows the email step. */
+const STEP_OPTIONS: Option<SubmitStep>[] = [
+  { value: 'password', label: 'Password' },
+  { value: 'email', label: 'Email' },
+  { value: 'form', label: 'Form' },
+];
 
 async function showPreviewToast(): Promise<void> {
   showToast({ message: 'This is a preview, so nothing was sent.' });
@@ -80,8 +80,8 @@ function PreviewNotice({ steps, step, onChangeStep }: PreviewNoticeProps): React
       {steps.length > 1 && (
         <SegmentedControl
           label="Step to preview"
-          options={steps.map((value) => ({ value, label: STEP_LABELS[value] }))}
-          value={step}
+          options={STEP_OPTIONS.filter(({ value }) => steps.includes(value))}
+          value={step === 'code' ? 'email' : step}
           onChange={onChangeStep}
         />
       )}

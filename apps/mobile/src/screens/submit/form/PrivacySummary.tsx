@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PublicBox } from '../../../api/generated';
-import { Card, Column, IconList, SectionLabel, TextButton } from '../../../components';
+import { Card, Column, IconList, Row, SectionLabel, TextButton } from '../../../components';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import { spacing } from '../../../theme';
 import { getPrivacyFacts } from './privacyFacts';
@@ -20,11 +20,13 @@ export function PrivacySummary({ box, isNamed }: PrivacySummaryProps): ReactElem
       <SectionLabel label="Your privacy" note={box.whiteLabel ? undefined : 'Powered by Unsaid'} />
       <Column>
         <IconList items={getPrivacyFacts(box, isNamed)} />
-        <TextButton
-          label="How privacy works"
-          trailingIcon={ChevronRight}
-          onPress={() => navigation.navigate('Privacy')}
-        />
+        <Row>
+          <TextButton
+            label="How privacy works"
+            trailingIcon={ChevronRight}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </Row>
       </Column>
     </Card>
   );

@@ -1,5 +1,4 @@
-import { formatQuantity } from '../../../format/numbers';
-import { countCharacters } from '../../../format/text';
+import { countCharacters, getExcessLengthError } from '../../../format/text';
 import type { DraftFields } from '../../../store/submitter/drafts';
 
 const MIN_BODY_LENGTH = 10;
@@ -20,9 +19,4 @@ export function validateFields({ body, displayName }: DraftFields): FieldErrors 
         : getExcessLengthError(body, MAX_BODY_LENGTH),
     displayName: getExcessLengthError(displayName, MAX_DISPLAY_NAME_LENGTH),
   };
-}
-
-function getExcessLengthError(text: string, maxLength: number): string | null {
-  const excessLength = countCharacters(text) - maxLength;
-  return excessLength > 0 ? `That is ${formatQuantity(excessLength, 'character')} too long.` : null;
 }
