@@ -15,6 +15,7 @@ from dev.config import DevEnvironment, build_dev_settings
 from dev.database import create_database, derive_database_url, drop_database
 from dev.mailbox import InMemoryMailer
 from tests.support.factories import Factory
+from tests.support.production import run_server_process
 from tests.support.redis import RedisServer
 from tests.support.servers import serve_app
 from tests.support.smtp import create_tls_context, run_smtp_server, write_certificate
@@ -197,3 +198,9 @@ def production_environment(settings, database, smtp_server, certificate_path, ap
         "APPLE_KEY_ID": CLIENT_KEY_ID,
         "APPLE_PRIVATE_KEY": apple.client_private_key,
     }
+
+
+@pytest.fixture
+def production_server(production_environment, tmp_path):
+    with run_server_process(production_environment, tmp_path / "server.log") as server:
+        yield server

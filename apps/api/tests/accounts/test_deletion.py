@@ -4,7 +4,7 @@ import pytest
 import socketio
 from sqlalchemy import func, select
 
-from tests.support.factories import build_bearer_headers, generate_reply_token
+from tests.support.factories import build_bearer_headers
 from tests.support.servers import wait_until
 from unsaid.access.models import VerificationAttempt, VerificationReceipt
 from unsaid.auth.models import SignInToken
@@ -13,6 +13,7 @@ from unsaid.core.clock import get_current_time
 from unsaid.core.database import Model
 from unsaid.core.encryption import hash_token
 from unsaid.plans.models import Plan
+from unsaid.submissions.reply_tokens import generate_reply_token
 
 
 @pytest.fixture

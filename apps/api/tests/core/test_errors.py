@@ -1,14 +1,11 @@
 import pytest
-from sqlalchemy import text
 
+from tests.support.database import terminate_connections
+from tests.support.submitter import get_error
 from unsaid.core.errors import ApiError, ErrorCode
 from unsaid.core.server import MAX_BODY_BYTES
 
 JSON_HEADERS = {"Content-Type": "application/json"}
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_every_error_code_has_an_error_status():
@@ -87,13 +84,7 @@ def test_unhandled_exception_does_not_reach_the_client(client, mailer, monkeypat
 
 def test_lost_database_connection_fails_one_request(client, database):
     client.get("/health/database")
-    database.execute(
-        text(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
-            "WHERE datname = current_database() AND usename = current_user "
-            "AND pid <> pg_backend_pid()"
-        )
-    )
+    terminate_connections(database)
 
     assert get_error(client.get("/health/database")) == (503, "service_unavailable")
     assert client.get("/health/database").json() == {"status": "ok"}

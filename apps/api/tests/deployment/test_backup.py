@@ -2,8 +2,8 @@ import subprocess
 
 from fastapi.testclient import TestClient
 
-from tests.support.factories import generate_reply_token
 from unsaid.app import create_app
+from unsaid.submissions.reply_tokens import generate_reply_token
 
 
 def test_restored_dump_serves_old_and_new_suggestions_in_order(

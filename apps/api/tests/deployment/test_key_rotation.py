@@ -2,11 +2,11 @@ import pytest
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
 
-from tests.support.factories import generate_reply_token
 from unsaid.accounts.models import Owner
 from unsaid.app import create_app
 from unsaid.boxes.models import Box
 from unsaid.core.encryption import Keyring
+from unsaid.submissions.reply_tokens import generate_reply_token
 
 NEW_MASTER_KEY = SecretStr(bytes(range(32)).hex())
 

@@ -8,13 +8,13 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.factories import generate_reply_token
 from tests.support.production import (
     UNSAID_COMMAND,
     run_server_process,
     run_unsaid,
     sign_in_by_email,
 )
+from unsaid.submissions.reply_tokens import generate_reply_token
 
 PROJECT_DIRECTORY = Path(__file__).parents[2]
 

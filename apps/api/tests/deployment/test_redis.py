@@ -8,11 +8,11 @@ import redis
 import socketio
 from sqlalchemy import func, select
 
-from tests.support.factories import generate_reply_token
 from tests.support.production import run_server_process
 from tests.support.redis import RedisServer
 from tests.support.servers import run_concurrently, wait_until
 from unsaid.submissions.models import Suggestion
+from unsaid.submissions.reply_tokens import generate_reply_token
 
 pytestmark = pytest.mark.redis
 

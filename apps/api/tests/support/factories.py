@@ -12,14 +12,11 @@ from unsaid.core.clock import floor_to_hour, format_month, get_current_time
 from unsaid.core.encryption import EncryptedField, generate_token, hash_token
 from unsaid.plans.models import UsageMonth
 from unsaid.submissions.models import Message, MessageAuthor, Suggestion
+from unsaid.submissions.reply_tokens import generate_reply_token
 
 
 def build_bearer_headers(token):
     return {"Authorization": f"Bearer {token}"}
-
-
-def generate_reply_token():
-    return secrets.token_hex(13).upper()
 
 
 class Factory:

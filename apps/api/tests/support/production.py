@@ -36,6 +36,11 @@ class ServerProcess:
     def read_log(self):
         return self.log_path.read_text()
 
+    def stop(self):
+        """Shut down gracefully, so that the log is complete."""
+        self.process.terminate()
+        self.process.wait(PROCESS_TIMEOUT_SECONDS)
+
     def is_ready(self):
         assert self.process.poll() is None, self.read_log()
         try:

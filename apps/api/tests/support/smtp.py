@@ -49,8 +49,8 @@ def create_tls_context(certificate_path):
 class SmtpServer:
     """Records each message. Set `is_refusing` to answer with an error that quotes the recipient."""
 
-    def __init__(self):
-        self.port = find_free_port()
+    def __init__(self, port):
+        self.port = port
         self.messages = []
         self.is_refusing = False
 
@@ -65,8 +65,8 @@ class SmtpServer:
 
 
 @contextmanager
-def run_smtp_server(**controller_options):
-    server = SmtpServer()
+def run_smtp_server(port=None, **controller_options):
+    server = SmtpServer(port or find_free_port())
     controller = Controller(
         server, "127.0.0.1", server.port, ready_timeout=30, **controller_options
     )
