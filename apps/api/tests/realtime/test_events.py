@@ -99,3 +99,31 @@ def test_another_owners_bulk_request_sends_no_event(
     live_client.post("/suggestions/delete", json={"ids": [str(suggestion.id)]}, headers=headers)
 
     assert owner_socket.list_events() == submitter_socket.list_events() == []
+
+
+@pytest.mark.parametrize("path", ["/boxes/{box.id}", "/account"])
+def test_deleting_a_box_or_account_notifies_open_threads(
+    live_client, headers, box, submitter_socket, path
+):
+    live_client.delete(path.format(box=box), headers=headers)
+
+    assert submitter_socket.list_events() == [build_update_event(deleted=True)]
+
+
+def test_deleting_a_box_notifies_the_owner(live_client, headers, box, owner_socket):
+    live_client.delete(f"/boxes/{box.id}", headers=headers)
+
+    assert owner_socket.list_events() == [build_update_event(deleted=True)]
+
+
+@pytest.mark.parametrize("box_count", [0, 1])
+def test_deleting_another_account_sends_no_event(
+    live_client, factory, owner_socket, submitter_socket, box_count
+):
+    other_owner = factory.create_owner()
+    for _ in range(box_count):
+        factory.create_box(other_owner)
+
+    live_client.delete("/account", headers=factory.sign_in(other_owner))
+
+    assert owner_socket.list_events() == submitter_socket.list_events() == []

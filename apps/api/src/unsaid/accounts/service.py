@@ -44,17 +44,19 @@ async def update_account(context: Context, owner: Owner, changes: AccountUpdate)
 async def delete_account(context: Context, owner: Owner) -> None:
     """Delete the owner and, through cascading foreign keys, everything that they own."""
     session = context.session
+    # A sign-in locks its token before its owner. The same order here prevents a deadlock.
+    await session.execute(delete(SignInToken).where(SignInToken.email == owner.email))
     await lock_owner(session, owner.id)
     session_ids = await session.scalars(
         delete(OwnerSession).where(OwnerSession.owner_id == owner.id).returning(OwnerSession.id)
     )
-    await session.execute(delete(SignInToken).where(SignInToken.email == owner.email))
-    # A submission locks its box before its owner. The same order here prevents a deadlock.
-    await session.execute(delete(Box).where(Box.owner_id == owner.id))
+    # Likewise, a submission locks its box before its owner.
+    box_ids = await session.scalars(delete(Box).where(Box.owner_id == owner.id).returning(Box.id))
     await session.delete(owner)
     await session.commit()
 
     await context.events.disconnect_sessions(session_ids.all())
+    await context.events.publish_box_deletion(box_ids.all())
     await _revoke_apple_token(context, owner)
 
 

@@ -75,7 +75,8 @@ async def delete_box(context: Context, owner: Owner, box_id: UUID) -> None:
     await lock_owner(context.session, owner.id)
     if box := await find_owned_box(context.session, owner, box_id):
         await context.session.delete(box)
-    await context.session.commit()
+        await context.session.commit()
+        await context.events.publish_box_deletion([box_id])
 
 
 async def _build_columns(session: AsyncSession, content: schemas.BoxSettings) -> dict[str, Any]:

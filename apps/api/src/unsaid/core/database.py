@@ -11,6 +11,9 @@ from unsaid.core.config import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# There is no statement timeout, because deleting an account of any size must be able to finish.
+LOCK_TIMEOUT_SECONDS = 10
+NETWORK_TIMEOUT_SECONDS = 10
 
 
 def _list_enum_values(enum_class: type[StrEnum]) -> list[str]:
@@ -45,5 +48,12 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # Keepalives end a query whose database host has become unreachable.
+            "keepalives_idle": NETWORK_TIMEOUT_SECONDS // 2,
+            "keepalives_interval": 1,
+            "tcp_user_timeout": NETWORK_TIMEOUT_SECONDS * 1000,
+            "options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT_SECONDS}s",
+        },
     )

@@ -22,5 +22,8 @@ class EventPublisher(Protocol):
     async def publish_thread_update(self, suggestion_ids: Sequence[UUID], *, deleted: bool) -> None:
         """Notify each submitter, which only a status change or a deletion may do."""
 
+    async def publish_box_deletion(self, box_ids: Sequence[UUID]) -> None:
+        """Notify the owner and every submitter who has a thread of these boxes open."""
+
     async def disconnect_sessions(self, session_ids: Sequence[UUID]) -> None:
         """Close the sockets that authenticated with these owner sessions."""

@@ -9,6 +9,7 @@ from sqlalchemy import Row, delete, select, update
 from unsaid.accounts.models import Owner
 from unsaid.core.context import Context
 from unsaid.inbox.schemas import SuggestionUpdate
+from unsaid.plans.service import lock_owner
 from unsaid.submissions.models import ResolutionStatus, Suggestion
 
 _LockedRows = Sequence[Row[UUID, UUID, ResolutionStatus]]
@@ -43,7 +44,8 @@ async def delete_suggestions(context: Context, owner: Owner, suggestion_ids: lis
 async def _lock_suggestions(
     context: Context, owner: Owner, suggestion_ids: list[UUID]
 ) -> _LockedRows:
-    # Locking in id order keeps two overlapping requests from deadlocking.
+    # Otherwise another bulk change or a box's deletion could lock the rows in another order.
+    await lock_owner(context.session, owner.id)
     result = await context.session.execute(
         select(Suggestion.id, Suggestion.box_id, Suggestion.resolution_status)
         .where(Suggestion.owner_id == owner.id, Suggestion.id.in_(suggestion_ids))

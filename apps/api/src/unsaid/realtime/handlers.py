@@ -16,7 +16,12 @@ from unsaid.core.dependencies import get_ip_address
 from unsaid.core.error_handling import to_api_error
 from unsaid.core.errors import ErrorCode
 from unsaid.core.schemas import Schema, Text
-from unsaid.realtime.publisher import format_box_room, format_session_room, format_thread_room
+from unsaid.realtime.publisher import (
+    format_box_room,
+    format_session_room,
+    format_submitters_room,
+    format_thread_room,
+)
 from unsaid.submissions.threads import authenticate_thread
 
 _Token = Annotated[str, Text(max_length=200)]
@@ -75,7 +80,7 @@ class SocketHandlers:
                 await get_owned_box(context.session, owner_socket.owner, box_id)
         except Exception as exception:
             return {"ok": False, "code": _to_error_code(exception)}
-        return await self._enter_room(socket_id, format_box_room(box_id))
+        return await self._enter_rooms(socket_id, format_box_room(box_id))
 
     async def join_thread(self, socket_id: str, payload: object = None) -> _Acknowledgement:
         try:
@@ -87,7 +92,11 @@ class SocketHandlers:
                 thread = await authenticate_thread(context, reply_token, ip_address)
         except Exception as exception:
             return {"ok": False, "code": _to_error_code(exception)}
-        return await self._enter_room(socket_id, format_thread_room(thread.suggestion.id))
+        return await self._enter_rooms(
+            socket_id,
+            format_thread_room(thread.suggestion.id),
+            format_submitters_room(thread.box.id),
+        )
 
     async def disconnect_revoked_sessions(self) -> None:
         session_ids = {socket.session_id for socket in self._owner_sockets.values()}
@@ -97,10 +106,11 @@ class SocketHandlers:
             active_ids = await filter_active_session_ids(context, session_ids)
             await context.events.disconnect_sessions(list(session_ids - active_ids))
 
-    async def _enter_room(self, socket_id: str, room: str) -> _Acknowledgement:
+    async def _enter_rooms(self, socket_id: str, *rooms: str) -> _Acknowledgement:
         # The client may have disconnected during the database query.
         if self._server.rooms(socket_id):
-            await self._server.enter_room(socket_id, room)
+            for room in rooms:
+                await self._server.enter_room(socket_id, room)
         return {"ok": True}
 
 

@@ -21,6 +21,10 @@ def format_thread_room(suggestion_id: UUID) -> str:
     return f"thread:{suggestion_id}"
 
 
+def format_submitters_room(box_id: UUID) -> str:
+    return f"submitters:{box_id}"
+
+
 def format_session_room(session_id: UUID) -> str:
     return f"session:{session_id}"
 
@@ -55,6 +59,12 @@ class SocketEventPublisher:
         except TimeoutError:
             logger.error("Timed out publishing %d thread updates", len(suggestion_ids))
 
+    async def publish_box_deletion(self, box_ids: Sequence[UUID]) -> None:
+        rooms = [*map(format_box_room, box_ids), *map(format_submitters_room, box_ids)]
+        # An empty list of rooms would address every socket.
+        if rooms:
+            await self._emit_update(rooms, [], deleted=True)
+
     async def disconnect_sessions(self, session_ids: Sequence[UUID]) -> None:
         """Close this worker's sockets. Other workers close theirs at their next session check."""
         for session_id in session_ids:
@@ -62,6 +72,8 @@ class SocketEventPublisher:
             for socket_id, _ in list(self._server.manager.get_participants(NAMESPACE, room)):
                 await self._server.disconnect(socket_id, ignore_queue=True)
 
-    async def _emit_update(self, room: str, suggestion_ids: Sequence[UUID], deleted: bool) -> None:
-        payload = {"suggestionIds": [str(each) for each in suggestion_ids], "deleted": deleted}
-        await self._server.emit("suggestion:update", payload, to=room)
+    async def _emit_update(
+        self, rooms: str | list[str], suggestion_ids: Sequence[UUID], deleted: bool
+    ) -> None:
+        payload = {"suggestionIds": [*map(str, suggestion_ids)], "deleted": deleted}
+        await self._server.emit("suggestion:update", payload, to=rooms)
