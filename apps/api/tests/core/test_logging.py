@@ -33,13 +33,20 @@ def test_exception_group_is_logged_with_the_classes_of_its_members(caplog):
     assert SECRET not in caplog.text
 
 
-def test_library_message_is_logged_without_its_arguments(caplog):
-    logging.getLogger("library").error("Invalid packet %s", SECRET)
+def test_uvicorn_message_is_logged_without_its_arguments(caplog):
+    logging.getLogger("uvicorn.error").error("Invalid packet %s", SECRET)
 
-    assert caplog.text.endswith("library: Invalid packet %s\n")
+    assert caplog.text.endswith("uvicorn.error: Invalid packet %s\n")
 
 
-def test_library_message_is_cut_after_its_first_line(caplog):
+def test_other_library_message_is_replaced_by_its_source_location(caplog):
+    logging.getLogger("engineio.server").error(f"Invalid session {SECRET}")
+
+    assert f"engineio.server: Logged at {__file__}:" in caplog.text
+    assert SECRET not in caplog.text
+
+
+def test_asyncio_message_is_cut_after_its_first_line(caplog):
     logging.getLogger("asyncio").error(f"Task exception was never retrieved\nfuture: {SECRET}")
 
     assert caplog.text.endswith("asyncio: Task exception was never retrieved\n")

@@ -1,9 +1,12 @@
 """The first argument of every service function."""
 
+import asyncio
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from unsaid.core.apple import AppleClient
@@ -14,6 +17,8 @@ from unsaid.core.events import EventPublisher
 from unsaid.core.mail import Mailer
 from unsaid.core.rate_limit import RateLimiter
 from unsaid.core.rate_limit_stores import MemoryRateLimitStore, RateLimitStore, RedisRateLimitStore
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -65,7 +70,8 @@ class Runtime:
     @asynccontextmanager
     async def open_context(self) -> AsyncIterator[Context]:
         """Whatever the block leaves uncommitted is rolled back."""
-        async with AsyncSession(self._engine, expire_on_commit=False) as session:
+        session = AsyncSession(self._engine, expire_on_commit=False)
+        try:
             yield Context(
                 session=session,
                 settings=self.settings,
@@ -75,3 +81,14 @@ class Runtime:
                 mailer=self._services.mailer,
                 apple=self._services.apple,
             )
+        finally:
+            # Shielded, so that a cancelled request still returns its connection to the pool.
+            await asyncio.shield(_close_session(session))
+
+
+async def _close_session(session: AsyncSession) -> None:
+    try:
+        await session.close()
+    except OperationalError:
+        # The response may already be sent, and raising would then reset the client's connection.
+        logger.exception("The database connection was lost before its rollback")

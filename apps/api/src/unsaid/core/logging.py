@@ -4,23 +4,31 @@ import logging
 import logging.config
 import traceback
 
+# Their message templates are constants. Other libraries format request values into the template.
+_CONSTANT_TEMPLATE_LOGGERS = ("asyncio", "uvicorn.error")
+
 
 class RedactingFormatter(logging.Formatter):
-    """Omits exception messages, and the arguments of library messages.
+    """Omits exception messages, and the values in library messages.
 
-    Both can hold IP addresses, email addresses, SQL values and socket payloads.
+    Both can hold IP addresses, email addresses, query strings, SQL values and socket payloads.
     """
 
     def format(self, record: logging.LogRecord) -> str:
-        if record.name.startswith("unsaid."):
-            message = record.getMessage()
-        else:
-            # asyncio appends the repr of the failed task and its exception on further lines.
-            message = str(record.msg).partition("\n")[0]
+        message = _redact_message(record)
         lines = [f"{self.formatTime(record)} {record.levelname} {record.name}: {message}"]
         if record.exc_info and record.exc_info[1]:
             lines.append(_format_exception(record.exc_info[1]))
         return "\n".join(lines)
+
+
+def _redact_message(record: logging.LogRecord) -> str:
+    if record.name.startswith("unsaid."):
+        return record.getMessage()
+    if record.name in _CONSTANT_TEMPLATE_LOGGERS:
+        # asyncio appends the repr of the failed task and its exception on further lines.
+        return str(record.msg).partition("\n")[0]
+    return f"Logged at {record.pathname}:{record.lineno}"
 
 
 def _format_exception(exception: BaseException) -> str:
