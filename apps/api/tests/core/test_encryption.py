@@ -2,6 +2,8 @@ from base64 import b64decode
 from uuid import UUID, uuid4
 
 import pytest
+from hypothesis import example, given, settings
+from hypothesis import strategies as st
 from pydantic import SecretStr
 
 from unsaid.core.encryption import DecryptionError, EncryptedField, KeyPurpose, Keyring
@@ -23,8 +25,15 @@ def cipher():
     return create_cipher()
 
 
-@pytest.mark.parametrize("text", ["", "Fewer meetings", "改善 😀", "\x80", "x" * 255, "x" * 256])
-def test_text_survives_a_round_trip(cipher, text):
+@settings(derandomize=True, deadline=None)
+@given(st.text(max_size=2000))
+@example("\x80")
+@example("\0")
+@example("x" * 255)
+@example("x" * 256)
+def test_any_text_survives_a_round_trip(text):
+    cipher = create_cipher()
+
     assert cipher.decrypt(cipher.encrypt(text, ROW_ID, BODY), ROW_ID, BODY) == text
 
 
@@ -50,17 +59,24 @@ def test_another_box_key_cannot_decrypt(cipher):
     assert create_cipher().decrypt(cipher.encrypt("text", ROW_ID, BODY), ROW_ID, BODY) is None
 
 
-@pytest.mark.parametrize("byte_index", [0, 1, 20, -1], ids=["version", "nonce", "payload", "tag"])
-def test_modified_ciphertext_is_unreadable(cipher, byte_index):
-    ciphertext = bytearray(cipher.encrypt("text", ROW_ID, BODY))
-    ciphertext[byte_index] ^= 1
+@settings(derandomize=True, deadline=None)
+@given(st.text(), st.integers(min_value=0), st.integers(1, 255))
+def test_any_modified_byte_makes_a_ciphertext_unreadable(text, byte_index, bit_mask):
+    cipher = create_cipher()
+    ciphertext = bytearray(cipher.encrypt(text, ROW_ID, BODY))
+    ciphertext[byte_index % len(ciphertext)] ^= bit_mask
 
     assert cipher.decrypt(bytes(ciphertext), ROW_ID, BODY) is None
 
 
-@pytest.mark.parametrize("length", [0, 1, 13])
-def test_truncated_ciphertext_is_unreadable(cipher, length):
-    assert cipher.decrypt(cipher.encrypt("text", ROW_ID, BODY)[:length], ROW_ID, BODY) is None
+@settings(derandomize=True, deadline=None)
+@given(st.text(), st.integers(min_value=0))
+@example("text", 13)
+def test_any_truncation_makes_a_ciphertext_unreadable(text, length):
+    cipher = create_cipher()
+    ciphertext = cipher.encrypt(text, ROW_ID, BODY)
+
+    assert cipher.decrypt(ciphertext[: length % len(ciphertext)], ROW_ID, BODY) is None
 
 
 def test_box_with_a_corrupt_key_refuses_to_encrypt():
