@@ -4,8 +4,8 @@ from uuid import uuid4
 from sqlalchemy import insert
 
 from tests.support.submitter import Submitter
-from unsaid.boxes.views import MAX_SUGGESTION_COUNT
 from unsaid.submissions.models import Moderation, Suggestion
+from unsaid.submissions.queries import MAX_SUGGESTION_COUNT
 
 
 def test_lists_only_the_owners_boxes_newest_first(client, headers, owner, factory):

@@ -2,7 +2,6 @@ from datetime import UTC, datetime
 
 import pytest
 
-from unsaid.inbox import listing
 from unsaid.submissions.models import Moderation, ResolutionStatus
 
 MARCH_10 = datetime(2026, 3, 10, 9, tzinfo=UTC)
@@ -126,7 +125,7 @@ def test_undecryptable_row_has_a_null_body_and_the_rest_loads(factory, box, list
 
 
 def test_count_stops_at_the_maximum(factory, box, get_count, monkeypatch):
-    monkeypatch.setattr(listing, "MAX_COUNT", 2)
+    monkeypatch.setattr("unsaid.submissions.queries.MAX_SUGGESTION_COUNT", 2)
     for _ in range(3):
         factory.create_suggestion(box)
 

@@ -10,6 +10,7 @@ from unsaid.boxes.domains import MAX_DOMAINS, parse_domains
 from unsaid.boxes.slugs import normalize_slug
 from unsaid.core.schemas import Text
 
+MAX_CATEGORY_LENGTH = 30
 MAX_PASSWORD_LENGTH = 128
 # A year outside this range can overflow `datetime` when it is converted to UTC.
 MIN_EXPIRY_YEAR, MAX_EXPIRY_YEAR = 1970, 9998
@@ -36,7 +37,7 @@ def _validate_expiry(expires_at: datetime) -> datetime:
 
 Question = Annotated[str, Text(min_length=5, max_length=200)]
 Description = Annotated[str, Text(max_length=1000)]
-Category = Annotated[str, Text(max_length=30)]
+Category = Annotated[str, Text(max_length=MAX_CATEGORY_LENGTH)]
 Categories = Annotated[list[Category], Field(max_length=10), AfterValidator(_deduplicate_entries)]
 BlockedWords = Annotated[
     list[Annotated[str, Text(max_length=60)]],

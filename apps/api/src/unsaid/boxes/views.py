@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import selectinload
 
 from unsaid.accounts.models import Owner
@@ -18,30 +18,22 @@ from unsaid.plans.models import Plan
 from unsaid.plans.schemas import PlanFeature
 from unsaid.plans.service import get_month_submission_count
 from unsaid.submissions.models import Moderation, Suggestion
+from unsaid.submissions.queries import select_capped_count
 
-MAX_SUGGESTION_COUNT = 1000
 # An exact count would tell the owner which channel each new suggestion came through.
 SUBMIT_COUNT_STEP = 5
 
-
-def _build_count_subquery(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
-    rows = (
-        select(Suggestion.activity_sequence)
-        .where(Suggestion.box_id == Box.id, *conditions)
-        # Without ORDER BY, the planner may expect early matches and scan the whole table.
-        .order_by(Suggestion.activity_sequence.desc())
-        .limit(MAX_SUGGESTION_COUNT)
-        .correlate(Box)
-        .subquery()
-    )
-    return select(func.count()).select_from(rows).scalar_subquery()
-
-
+_SELECT_UNREAD_COUNT = select_capped_count(
+    Suggestion.box_id == Box.id, Suggestion.moderation == Moderation.VISIBLE, ~Suggestion.read
+)
+_SELECT_FLAGGED_COUNT = select_capped_count(
+    Suggestion.box_id == Box.id, Suggestion.moderation == Moderation.FLAGGED
+)
 _SELECT_BOXES = (
     select(
         Box,
-        _build_count_subquery(Suggestion.moderation == Moderation.VISIBLE, ~Suggestion.read),
-        _build_count_subquery(Suggestion.moderation == Moderation.FLAGGED),
+        _SELECT_UNREAD_COUNT.scalar_subquery(),
+        _SELECT_FLAGGED_COUNT.scalar_subquery(),
     )
     .options(selectinload(Box.channels))
     .order_by(Box.created_at.desc(), Box.id)

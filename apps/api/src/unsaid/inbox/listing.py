@@ -1,6 +1,6 @@
 """Filtered pages and counts of an owner's suggestions, newest activity first."""
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from unsaid.accounts.models import Owner
 from unsaid.core.context import Context
@@ -12,8 +12,7 @@ from unsaid.inbox.schemas import SuggestionFilters, SuggestionPage, SuggestionQu
 from unsaid.inbox.search import search_bodies
 from unsaid.inbox.views import build_suggestion_view
 from unsaid.submissions.models import Suggestion
-
-MAX_COUNT = 1000
+from unsaid.submissions.queries import select_capped_count
 
 
 async def list_suggestions(
@@ -31,17 +30,11 @@ async def list_suggestions(
 
 
 async def count_suggestions(context: Context, owner: Owner, filters: SuggestionFilters) -> int:
-    """Count up to `MAX_COUNT`, so that the cost does not grow with the inbox."""
     await authorize_scope(context, owner, filters)
-    rows = (
-        select(Suggestion.activity_sequence)
-        .where(build_filter_condition(owner, filters))
-        # Without ORDER BY, the planner may expect early matches and scan the whole table.
-        .order_by(Suggestion.activity_sequence.desc())
-        .limit(MAX_COUNT)
-        .subquery()
+    result = await context.session.scalars(
+        select_capped_count(build_filter_condition(owner, filters))
     )
-    return (await context.session.execute(select(func.count()).select_from(rows))).scalar_one()
+    return result.one()
 
 
 async def _load_page(context: Context, condition: Condition, limit: int) -> SuggestionPage:

@@ -38,7 +38,7 @@ _REPLACEMENTS = {
 _TERM = regex.compile(r'"([^"]+)"|([^\s"]+)')
 
 
-def fold_text(text: str) -> str:
+def _fold_search_text(text: str) -> str:
     """Return `text` without case, accents or typographic variants."""
     if text.isascii():
         return text.lower()
@@ -48,17 +48,20 @@ def fold_text(text: str) -> str:
     return folded
 
 
-_fold_character = lru_cache(maxsize=8192)(fold_text)
+_fold_character = lru_cache(maxsize=8192)(_fold_search_text)
 
 
 def parse_terms(search: str) -> list[str]:
     """Split `search` into folded terms: its words, and its double-quoted phrases."""
-    terms = (" ".join(phrase.split()) or word for phrase, word in _TERM.findall(fold_text(search)))
+    terms = (
+        " ".join(phrase.split()) or word
+        for phrase, word in _TERM.findall(_fold_search_text(search))
+    )
     return [term for term in terms if term]
 
 
 def contains_terms(text: str, terms: list[str]) -> bool:
-    folded = fold_text(text)
+    folded = _fold_search_text(text)
     return all(term in folded for term in terms)
 
 

@@ -4,9 +4,10 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 
+from unsaid.boxes.fields import MAX_CATEGORY_LENGTH
 from unsaid.core.schemas import Page, Schema, Text
 from unsaid.submissions.models import Moderation, ResolutionStatus
-from unsaid.submissions.schemas import Message
+from unsaid.submissions.schemas import DecryptedBody, Message
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200
@@ -41,7 +42,7 @@ class SuggestionScope(Schema):
 
 
 class SuggestionFilters(SuggestionScope):
-    category: Annotated[str, Text(min_length=1, max_length=30)] | None = None
+    category: Annotated[str, Text(min_length=1, max_length=MAX_CATEGORY_LENGTH)] | None = None
     read: bool | None = None
     starred: bool | None = None
     moderation: Moderation = Moderation.VISIBLE
@@ -78,7 +79,7 @@ class ExcerptSegment(Schema):
 class Suggestion(Schema):
     id: UUID
     box_id: UUID
-    body: str | None = Field(description="Null if it cannot be decrypted.")
+    body: DecryptedBody
     category: str | None
     display_name: str | None
     verified: bool

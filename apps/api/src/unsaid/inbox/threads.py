@@ -25,7 +25,9 @@ async def get_thread(context: Context, owner: Owner, suggestion_id: UUID) -> Sug
 
     flagged_words = []
     if suggestion.moderation is Moderation.FLAGGED:
-        follow_ups = [each.body for each in messages if each.author is MessageAuthor.SUBMITTER]
+        follow_ups = [
+            message.body for message in messages if message.author is MessageAuthor.SUBMITTER
+        ]
         flagged_words = find_blocked_words(
             box.blocked_words, view.body, view.display_name, *follow_ups
         )

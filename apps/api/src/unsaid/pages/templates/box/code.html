@@ -23,5 +23,6 @@
       {{ forms.render_submit_button("resend_code", "Send a new code", "text-button") }}
       {{ forms.render_submit_button("change_email", "Use another address", "text-button") }}
     </div>
+    <p class="caption">No email? Check your spam folder. After several codes, wait 10 minutes for the next.</p>
   </div>
 {% endblock %}
