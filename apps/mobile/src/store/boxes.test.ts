@@ -190,6 +190,19 @@ describe('logos', () => {
     expect(result.current.boxes[0]?.logoUrl).toBe(LOGO_URL);
   });
 
+  test('a React Native file descriptor is appended to the form data unchanged', async () => {
+    const { server } = await renderBoxes();
+    server.on('PUT /boxes/:id/logo', () => buildBox());
+    const descriptor = { uri: 'file:///logo', type: 'image/png', name: 'image' };
+    const append = jest.spyOn(FormData.prototype, 'append');
+
+    await runAction(() =>
+      uploadLogo(BOX_ID, { uri: descriptor.uri, formDataPart: descriptor as unknown as Blob }),
+    );
+
+    expect(append).toHaveBeenLastCalledWith('file', descriptor);
+  });
+
   test('a deletion clears logoUrl', async () => {
     const { server, result } = await renderBoxes({ boxes: [buildBox({ logoUrl: LOGO_URL })] });
     server.on('DELETE /boxes/:id/logo', () => undefined);

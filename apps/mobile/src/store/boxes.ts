@@ -71,9 +71,16 @@ export function deleteChannel(boxId: string, channelId: string): void {
 }
 
 export async function uploadLogo(boxId: string, image: PickedImage): Promise<void> {
-  const body = { file: image.formDataPart };
+  // The generated serializer would send React Native's file descriptor object as JSON text.
+  const formData = new FormData();
+  formData.append('file', image.formDataPart);
   await saveUnqueued(() =>
-    api.uploadLogo({ path: { id: boxId }, body, timeout: UPLOAD_TIMEOUT_MS }),
+    api.uploadLogo({
+      path: { id: boxId },
+      body: { file: image.formDataPart },
+      bodySerializer: () => formData,
+      timeout: UPLOAD_TIMEOUT_MS,
+    }),
   );
 }
 
