@@ -2,8 +2,12 @@ import { getErrorMessage } from '../api/errorMessages';
 import type { ApiError, ApiErrorCode } from '../api/errors';
 import { omitKeys } from '../offline/collections';
 import type { BoxChanges, ReplyWrite, Write } from '../offline/writes';
+import { getServices } from '../services';
 import { createPersistedOwnerStore } from './ownerStores';
 import { showToast } from './toast';
+
+/** Ten times the longest valid reply. An unbounded paste would make the store unreadable. */
+export const MAX_STORED_DRAFT_LENGTH = 20_000;
 
 /** The input of queued box writes that the server rejected after the editor had closed. */
 export interface RejectedBoxEdit {
@@ -16,7 +20,7 @@ export interface RejectedBoxEdit {
   errorMessage: string;
 }
 
-interface UnsentTextState {
+export interface UnsentTextState {
   /** By suggestion id. */
   replyDrafts: Record<string, string>;
   failedReplies: ReplyWrite[];
@@ -26,8 +30,13 @@ interface UnsentTextState {
 /** What the owner typed that is neither on the server nor in the write queue. */
 export const useUnsentTextStore = createPersistedOwnerStore<UnsentTextState>(
   { replyDrafts: {}, failedReplies: [], rejectedBoxEdits: [] },
-  { name: 'unsentText', version: 1 },
+  { name: 'unsentText', version: 1, partialize: truncateDrafts },
 );
+
+export function hasUnsentText(): boolean {
+  const { replyDrafts, failedReplies, rejectedBoxEdits } = useUnsentTextStore.getState();
+  return Object.keys(replyDrafts).length + failedReplies.length + rejectedBoxEdits.length > 0;
+}
 
 export function useReplyDraft(suggestionId: string): string {
   return useUnsentTextStore((state) => state.replyDrafts[suggestionId] ?? '');
@@ -66,6 +75,11 @@ export function discardRejectedBoxEdit(boxId: string): void {
 
 /** Tells the user that `write` was rolled back, and keeps the text that it carried. */
 export function reportRejectedWrite(write: Write, error: ApiError): void {
+  if (write.type === 'updateAccount' && write.changes.timeZone) {
+    // The app reports the time zone by itself, so the user has nothing to correct.
+    getServices().crashReporter.recordError(error);
+    return;
+  }
   const errorMessage = getErrorMessage(error);
   if (write.type === 'sendReply') {
     useUnsentTextStore.setState((state) => ({ failedReplies: [...state.failedReplies, write] }));
@@ -75,6 +89,14 @@ export function reportRejectedWrite(write: Write, error: ApiError): void {
     addRejectedBoxEdit({ boxId, isNewBox, fields, errorCode: error.code, errorMessage });
   }
   showToast({ message: `${describeRejectedWrite(write)} ${errorMessage}` });
+}
+
+function truncateDrafts(state: UnsentTextState): UnsentTextState {
+  const entries = Object.entries(state.replyDrafts).map(([id, text]) => [
+    id,
+    text.slice(0, MAX_STORED_DRAFT_LENGTH),
+  ]);
+  return { ...state, replyDrafts: Object.fromEntries(entries) };
 }
 
 function addRejectedBoxEdit(edit: RejectedBoxEdit): void {
