@@ -6,6 +6,7 @@ const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 const MESSAGES: Record<ApiErrorCode, string> = {
   network_error: 'We can’t connect right now. Check your connection and try again.',
   cancelled: GENERIC_MESSAGE,
+  queue_full: 'Too many changes are waiting to send. Try again once they have gone.',
   unknown_error: GENERIC_MESSAGE,
   invalid_sign_in_token: 'This sign-in link has expired or was already used. Ask for a new one.',
   invalid_apple_token: 'Apple couldn’t confirm it’s you. Please try again.',

@@ -3,7 +3,8 @@ import { isAxiosError, isCancel } from 'axios';
 import type { ErrorCode, ErrorResponse } from './generated';
 
 /** The server's codes, plus the failures that have no response body. */
-export type ApiErrorCode = ErrorCode | 'network_error' | 'cancelled' | 'unknown_error';
+export type ApiErrorCode =
+  ErrorCode | 'network_error' | 'cancelled' | 'queue_full' | 'unknown_error';
 
 type ApiErrorDetails = Omit<ErrorResponse, 'code'> & { code: ApiErrorCode; status?: number };
 

@@ -16,7 +16,7 @@ export interface OwnerBox extends Omit<Box, 'slug' | 'url' | 'channels'> {
   channels: OwnerChannel[];
 }
 
-export interface ThreadDetails {
+interface ThreadDetails {
   messages: Message[];
   flaggedWords: string[];
 }

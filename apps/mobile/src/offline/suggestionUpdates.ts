@@ -67,6 +67,11 @@ export function getSuggestions(data: OwnerData, ids: string[]): Suggestion[] {
   return ids.flatMap((id) => data.suggestions[id] ?? []);
 }
 
+/** Returns `rows` in inbox order: latest activity first. */
+export function sortByActivity(rows: Suggestion[]): Suggestion[] {
+  return [...rows].sort((first, second) => second.activitySequence - first.activitySequence);
+}
+
 function isUnread(row: Suggestion): boolean {
   return !row.read && row.moderation === 'visible';
 }

@@ -1,8 +1,8 @@
 import type { OwnerData } from './ownerData';
-import { getSuggestions } from './suggestionUpdates';
+import { getSuggestions, sortByActivity } from './suggestionUpdates';
 
-// Android cannot read a value over about 2 MB, and a UTF-16 code unit takes up to 3 bytes in UTF-8.
-const MAX_JSON_LENGTH = 600_000;
+/** Android cannot read a value over about 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
+export const MAX_JSON_LENGTH = 600_000;
 const MAX_ROW_COUNT = 500;
 const MAX_THREAD_COUNT = 50;
 
@@ -32,9 +32,7 @@ export function trimCache(data: OwnerData): OwnerData {
     }
   }
 
-  const newestRows = Object.values(data.suggestions)
-    .sort((first, second) => second.activitySequence - first.activitySequence)
-    .slice(0, MAX_ROW_COUNT);
+  const newestRows = sortByActivity(Object.values(data.suggestions)).slice(0, MAX_ROW_COUNT);
   for (const row of newestRows) {
     if (!(row.id in trimmed.suggestions) && reserveSpace(row, MAX_JSON_LENGTH)) {
       trimmed.suggestions[row.id] = row;

@@ -28,3 +28,7 @@ export async function requestConfirmation(confirmation: Confirmation): Promise<b
   useConfirmationStore.setState({ request: null });
   return isConfirmed;
 }
+
+export function cancelConfirmation(): void {
+  useConfirmationStore.getState().request?.resolve(false);
+}

@@ -10,7 +10,7 @@ import {
 import { getLastSocket } from '../../test/fakeSocket';
 import { buildErrorResponse } from '../../test/httpStub';
 import { renderInboxHooks } from '../../test/renderInboxHooks';
-import { advanceTime, runAction, startTestApp, waitForRefresh } from '../../test/testApp';
+import { advanceTime, getToast, runAction, startTestApp, waitForRefresh } from '../../test/testApp';
 import { PAGE_SIZE } from '../api/suggestionPages';
 import { getDeviceTimeZone } from './account';
 import { createBox } from './boxes';
@@ -142,6 +142,17 @@ describe('the device time zone', () => {
     const { server } = await startTestApp({ account });
 
     expect(server.account.timeZone).toBe(getDeviceTimeZone());
+  });
+
+  test('causes no message if the server rejects it', async () => {
+    const account = buildAccount({ timeZone: 'Antarctica/Troll' });
+    const { server, signIn } = await startTestApp({ account, signedIn: false });
+    server.on('PATCH /account', () => buildErrorResponse(422, 'validation_failed'));
+
+    await signIn();
+
+    expect(server.getRequests('PATCH /account')).toHaveLength(1);
+    expect(getToast()).toBeNull();
   });
 
   test('does not overwrite a zone that another device reported later', async () => {

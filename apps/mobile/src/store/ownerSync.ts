@@ -12,17 +12,17 @@ import {
   scheduleRefresh,
 } from './refresh';
 import { subscribeToRefreshTriggers } from './refreshTriggers';
+import { discardUnsentReplies } from './unsentText';
 import { startWriteQueue, useWriteQueueStore } from './writeQueue';
 
-/** Keeps the owner stores and the server in step for the duration of a session. */
+/** Synchronizes the owner stores with the server for the duration of a session. */
 export function startOwnerSync(sessionToken: string): Unsubscribe {
   const reportTimeZone = createTimeZoneReporter();
   const socket = openOwnerSocket({
     sessionToken,
     getBoxIds: () => useCacheStore.getState().boxes.map((box) => box.id),
     onChange: scheduleRefresh,
-    // An event refreshes only the top of the list, and a deleted row can be anywhere in it.
-    onDelete: (ids) => commitMutation((data) => removeSuggestions(data, ids)),
+    onDelete: removeDeletedSuggestions,
   });
 
   const cleanupCallbacks = [
@@ -48,4 +48,10 @@ export function startOwnerSync(sessionToken: string): Unsubscribe {
   reportTimeZone();
   void refreshOwnerData();
   return () => cleanupCallbacks.forEach((cleanUp) => cleanUp());
+}
+
+/** An event refreshes only the top of the list, and a deleted row can be anywhere in it. */
+function removeDeletedSuggestions(ids: string[]): void {
+  commitMutation((data) => removeSuggestions(data, ids));
+  discardUnsentReplies(ids);
 }

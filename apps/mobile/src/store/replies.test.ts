@@ -1,11 +1,12 @@
 import { renderHook } from '@testing-library/react-native';
 
 import { buildSuggestion } from '../../test/factories';
+import { getLastSocket } from '../../test/fakeSocket';
 import { buildErrorResponse } from '../../test/httpStub';
 import { runAction, startTestApp } from '../../test/testApp';
 import { retryReply, sendReply, useThreadMessages } from './replies';
 import { deleteSuggestions } from './suggestionActions';
-import { setReplyDraft, useReplyDraft } from './unsentText';
+import { MAX_STORED_DRAFT_LENGTH, setReplyDraft, useReplyDraft } from './unsentText';
 
 const REPLY_ROUTE = 'POST /suggestions/:id/messages';
 const row = buildSuggestion();
@@ -69,9 +70,23 @@ test('a draft survives a restart', async () => {
   expect(result.current.draft).toBe('We could');
 });
 
+test('an oversized draft is persisted up to MAX_STORED_DRAFT_LENGTH', async () => {
+  const { result, restartApp } = await renderReplies();
+  await runAction(() => setReplyDraft(row.id, 'a'.repeat(MAX_STORED_DRAFT_LENGTH + 1)));
+
+  await restartApp();
+
+  expect(result.current.draft).toHaveLength(MAX_STORED_DRAFT_LENGTH);
+});
+
 test.each([
   ['sending a reply', () => sendReply(row.id, 'We could')],
   ['deleting the suggestion', () => deleteSuggestions([row.id])],
+  [
+    'a withdrawal',
+    () =>
+      getLastSocket().receiveEvent('suggestion:update', { suggestionIds: [row.id], deleted: true }),
+  ],
 ])('%s clears the draft', async (_name, action) => {
   const { result } = await renderReplies();
   await runAction(() => setReplyDraft(row.id, 'We could'));

@@ -7,6 +7,7 @@ import { renderInboxHooks } from '../../test/renderInboxHooks';
 import { dumpStorage, getToast, runAction, startTestApp } from '../../test/testApp';
 import type { AppleCredential } from '../services';
 import { getDeviceTimeZone } from './account';
+import { requestConfirmation } from './confirmation';
 import { refreshOwnerData } from './refresh';
 import {
   deleteAccount,
@@ -130,6 +131,14 @@ describe('a 401', () => {
     expect(getStatus()).toBe('signedOut');
     expect(getToast()?.message).toContain('signed out');
     expect(await dumpStorage()).not.toContain(suggestion.body);
+  });
+
+  test('cancels an open confirmation', async () => {
+    const answer = requestConfirmation({ title: 'Delete?', message: '', confirmLabel: 'Delete' });
+
+    await expireSessionWithQueuedWrite();
+
+    expect(await answer).toBe(false);
   });
 
   test('keeps the queue for the same owner', async () => {

@@ -6,6 +6,7 @@ import * as api from '../api/generated';
 import { getServices, type Unsubscribe } from '../services';
 import { getDeviceTimeZone } from './account';
 import { useCacheStore } from './cache';
+import { cancelConfirmation } from './confirmation';
 import { closeOwnerStores, deletePersistedStores, openOwnerStores } from './ownerStores';
 import { startOwnerSync } from './ownerSync';
 import {
@@ -16,7 +17,7 @@ import {
 } from './sessionStorage';
 import { hideToast, showToast } from './toast';
 
-export type SessionStatus = 'restoring' | 'signedOut' | 'signedIn';
+type SessionStatus = 'restoring' | 'signedOut' | 'signedIn';
 
 interface SessionState {
   status: SessionStatus;
@@ -125,8 +126,9 @@ async function endSession(
   { keepUnsentChanges = false } = {},
 ): Promise<void> {
   closeSession();
-  // A toast's action, such as Undo, belongs to this owner.
+  // A pending Undo or confirmation must not act on the next owner's account.
   hideToast();
+  cancelConfirmation();
   await Promise.all([
     deleteStoredSession(),
     deletePersistedStores(ownerId, keepUnsentChanges ? ['cache'] : undefined),

@@ -1,3 +1,4 @@
+import { formatNumber } from '../format/numbers';
 import { getSuggestions } from '../offline/suggestionUpdates';
 import type { SuggestionChanges } from '../offline/writes';
 import { getOptimisticData } from './optimisticData';
@@ -32,11 +33,13 @@ export function hideSuggestions(ids: string[]): void {
     }
   }
 
-  updateSuggestions(ids, { moderation: 'hidden' });
+  // Shown first, so that the message of an immediate rejection replaces it.
   showToast({
-    message: ids.length === 1 ? 'Suggestion hidden' : `${ids.length} suggestions hidden`,
+    message:
+      ids.length === 1 ? 'Suggestion hidden' : `${formatNumber(ids.length)} suggestions hidden`,
     action: { label: 'Undo', onPress: undoHide },
   });
+  updateSuggestions(ids, { moderation: 'hidden' });
 }
 
 function splitIntoBatches(ids: string[]): string[][] {

@@ -4,8 +4,13 @@ import { buildSuggestion } from '../../test/factories';
 import { buildErrorResponse, StubResponse } from '../../test/httpStub';
 import { renderInboxHooks } from '../../test/renderInboxHooks';
 import { advanceTime, getToast, runAction } from '../../test/testApp';
+import { MAX_JSON_LENGTH } from '../offline/trimCache';
 import { sendReply } from './replies';
 import { deleteSuggestions, updateSuggestions } from './suggestionActions';
+import { useUnsentTextStore } from './unsentText';
+import { MAX_INTERNAL_ERROR_COUNT } from './writeQueue';
+
+const OUTAGE_DURATION_MS = 300_000;
 
 const olderRow = buildSuggestion();
 const row = buildSuggestion();
@@ -81,6 +86,40 @@ test('a 5xx is retried with exponential backoff while the change stays shown', a
 
   expect(server.getRequests('PATCH /suggestions')).toHaveLength(4);
   expect(inbox.current.rows[0]?.starred).toBe(true);
+});
+
+test('a write that always gets internal_error stops blocking later writes', async () => {
+  const { server, setConnected } = await restartWithOfflineWrites();
+  server.on('PATCH /suggestions', () => buildErrorResponse(500, 'internal_error'));
+
+  await setConnected(true);
+  await advanceTime(OUTAGE_DURATION_MS);
+
+  expect(server.getRequests('PATCH /suggestions')).toHaveLength(MAX_INTERNAL_ERROR_COUNT);
+  expect(server.suggestions).toMatchObject([{ id: row.id, replied: true }]);
+});
+
+test('a write stays queued throughout a database outage', async () => {
+  const { server, inbox } = await renderInboxHooks({ suggestions });
+  server.on('PATCH /suggestions', () => buildErrorResponse(503, 'service_unavailable'));
+
+  await starRow();
+  await advanceTime(OUTAGE_DURATION_MS);
+
+  expect(inbox.current.pendingWriteCount).toBe(1);
+});
+
+test('a reply that exceeds the size limit of the queue is rejected and keeps its text', async () => {
+  const { inbox, setConnected } = await renderInboxHooks({ suggestions });
+  await setConnected(false);
+  const body = 'a'.repeat(1_000);
+  await runAction(() => sendReply(row.id, 'b'.repeat(MAX_JSON_LENGTH - body.length)));
+
+  await runAction(() => sendReply(row.id, body));
+
+  expect(inbox.current.pendingWriteCount).toBe(1);
+  expect(useUnsentTextStore.getState().failedReplies).toMatchObject([{ message: { body } }]);
+  expect(getToast()?.message).toContain('Too many changes');
 });
 
 test('a reconnect does not shorten the backoff', async () => {

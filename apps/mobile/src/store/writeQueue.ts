@@ -2,12 +2,19 @@ import { ApiError, isRetryable, toApiError } from '../api/errors';
 import { getBackoffDelayMs } from '../offline/backoff';
 import type { OwnerDataUpdate } from '../offline/ownerData';
 import { sendWrite } from '../offline/sendWrite';
+import { MAX_JSON_LENGTH } from '../offline/trimCache';
 import type { Write } from '../offline/writes';
 import type { Unsubscribe } from '../services';
 import { runMutation } from './cache';
 import { isOffline, subscribeToReconnect } from './connectivity';
 import { createPersistedOwnerStore } from './ownerStores';
 import { reportRejectedWrite } from './unsentText';
+
+/**
+ * A write that gets `internal_error` this many times is rejected, so that it cannot block the
+ * queue. An outage gives other codes, which are retried without a limit.
+ */
+export const MAX_INTERNAL_ERROR_COUNT = 10;
 
 export type WriteOutcome = 'saved' | 'queued';
 
@@ -25,6 +32,7 @@ const outcomeListeners = new Map<Write, OutcomeListener>();
 let activeAttempt: Promise<void> | null = null;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let retryCount = 0;
+let internalErrorCount = 0;
 
 export function usePendingWriteCount(): number {
   return useWriteQueueStore((state) => state.writes.length);
@@ -32,7 +40,13 @@ export function usePendingWriteCount(): number {
 
 /** Shows `write` at once and sends it in order. A rejection is reported to the user. */
 export function enqueueWrite(write: Write): void {
-  useWriteQueueStore.setState(({ writes }) => ({ writes: [...writes, write] }));
+  const writes = [...useWriteQueueStore.getState().writes, write];
+  if (JSON.stringify(writes).length > MAX_JSON_LENGTH) {
+    const message = `The write queue exceeds MAX_JSON_LENGTH (${MAX_JSON_LENGTH}).`;
+    reportOutcome(write, new ApiError({ code: 'queue_full', message }));
+    return;
+  }
+  useWriteQueueStore.setState({ writes });
   flushQueue();
 }
 
@@ -66,7 +80,7 @@ export function startWriteQueue(): Unsubscribe {
     cancelRetry();
     resolveListenersAsQueued();
     activeAttempt = null;
-    retryCount = 0;
+    resetFailureCounts();
   };
 }
 
@@ -90,16 +104,21 @@ async function attemptWrite(write: Write): Promise<void> {
     // The session ended during the request. The write remains in its owner's persisted queue.
     return;
   }
-  if (error && isRetryable(error)) {
+  if (error?.code === 'internal_error') {
+    internalErrorCount += 1;
+  }
+  if (error && isRetryable(error) && internalErrorCount < MAX_INTERNAL_ERROR_COUNT) {
     scheduleRetry(error);
   } else {
-    completeWrite(write, error);
+    reportOutcome(write, error);
+    resetFailureCounts();
+    useWriteQueueStore.setState(({ writes }) => ({ writes: writes.slice(1) }));
   }
   activeAttempt = null;
   flushQueue();
 }
 
-function completeWrite(write: Write, error: ApiError | null): void {
+function reportOutcome(write: Write, error: ApiError | null): void {
   const listener = outcomeListeners.get(write);
   if (error === null) {
     listener?.resolve('saved');
@@ -109,8 +128,11 @@ function completeWrite(write: Write, error: ApiError | null): void {
     reportRejectedWrite(write, error);
   }
   outcomeListeners.delete(write);
+}
+
+function resetFailureCounts(): void {
   retryCount = 0;
-  useWriteQueueStore.setState(({ writes }) => ({ writes: writes.slice(1) }));
+  internalErrorCount = 0;
 }
 
 function scheduleRetry({ retryAfterSeconds }: ApiError): void {
