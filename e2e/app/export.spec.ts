@@ -55,7 +55,7 @@ test('the CSV has one row per suggestion with its date, category, text and flags
 test('the CSV leaves out suggestions beyond the date range', async ({ page }) => {
   await getChip(page, 'Choose dates').click();
   await getButton(page, /^To: /).click();
-  await page.getByLabel('Date', { exact: true }).fill('2020-01-31');
+  await page.getByLabel('Date', { exact: true }).fill(`${new Date().getFullYear() - 2}-01-31`);
   await getButton(page, 'Confirm').click();
 
   expect(await readCsvRows(page)).toHaveLength(1);

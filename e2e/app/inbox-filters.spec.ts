@@ -98,7 +98,7 @@ test.describe('with suggestions in two boxes', () => {
     await getButton(page, 'Filters').click();
     await getChip(page, 'Choose dates').click();
     await getButton(page, /^To: /).click();
-    await page.getByLabel('Date', { exact: true }).fill('2020-01-31');
+    await page.getByLabel('Date', { exact: true }).fill(`${new Date().getFullYear() - 2}-01-31`);
     await getButton(page, 'Confirm').click();
 
     await pressDialogButton(page, 'Show 0 suggestions');

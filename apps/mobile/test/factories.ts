@@ -2,7 +2,7 @@ import type { Account, Box, Channel, Message, PlanLimits, Suggestion } from '../
 
 const CREATED_AT = '2026-03-02T09:00:00Z';
 
-const PLAN_LIMITS: Record<Account['plan'], PlanLimits> = {
+export const PLAN_LIMITS: Record<Account['plan'], PlanLimits> = {
   free: { plan: 'free', maxBoxes: 1, monthlySubmissions: 50, features: [] },
   pro: {
     plan: 'pro',

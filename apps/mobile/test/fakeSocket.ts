@@ -4,7 +4,7 @@ type Listener = (payload?: unknown) => void;
 export const fakeSockets: FakeSocket[] = [];
 
 /** Replaces a Socket.IO client socket. It connects at once and accepts every join. */
-export class FakeSocket {
+class FakeSocket {
   connected = false;
   active = false;
   readonly sentEvents: [name: string, payload: unknown][] = [];

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { PublicBox, PublicThread } from '../src/api/generated';
 import { RootNavigator } from '../src/navigation/RootNavigator';
@@ -56,7 +57,7 @@ export async function startSubmitterApp(box = buildPublicBox(), services = creat
 export async function renderNavigator(services: FakeServices, path?: string) {
   const initialUrl = path === undefined ? null : services.config.serverUrl + path;
   jest.mocked(services.links.getInitialUrl).mockResolvedValue(initialUrl);
-  render(<RootNavigator />);
+  render(<RootNavigator />, { wrapper: GestureHandlerRootView });
   await advanceTime();
 }
 

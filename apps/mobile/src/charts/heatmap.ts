@@ -20,7 +20,7 @@ export const HEATMAP_HEIGHT = WEEKDAY_NAMES.length * ROW_HEIGHT + LABEL_HEIGHT;
 export const HEATMAP_OPACITIES = [0.08, 0.32, 0.54, 0.77, 1];
 
 /** SVG geometry, shared by the screen's chart and the report's. */
-export interface HeatmapLayout {
+interface HeatmapLayout {
   cells: { x: number; y: number; width: number; height: number; opacity: number }[];
   labels: { text: string; x: number; y: number }[];
 }

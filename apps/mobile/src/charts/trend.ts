@@ -9,13 +9,13 @@ const MARGIN = { top: 10, right: 6, bottom: 26 };
 const AXIS_CHARACTER_WIDTH = 7;
 const AXIS_GAP = 10;
 
-export interface PlottedPoint extends TrendPoint {
+interface PlottedPoint extends TrendPoint {
   x: number;
   y: number;
 }
 
 /** SVG geometry, shared by the screen's chart and the report's. */
-export interface TrendLayout {
+interface TrendLayout {
   points: PlottedPoint[];
   linePath: string;
   areaPath: string;

@@ -16,3 +16,8 @@ export function formatCappedCount(count: number): string {
 export function formatQuantity(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns, for example, "1 suggestion" or "999+ suggestions". */
+export function formatCappedQuantity(count: number, singular: string): string {
+  return count === 1 ? `1 ${singular}` : `${formatCappedCount(count)} ${singular}s`;
+}

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { getServices } from '../services';
 import { useSessionStore } from '../store/session';
+import { openInbox } from './openInbox';
 import { parseLink } from './parseLink';
 import type { RootNavigation } from './useRootNavigation';
 
@@ -19,7 +20,7 @@ function openLink(navigation: RootNavigation, url: string): void {
       break;
     case 'inbox':
       if (useSessionStore.getState().status === 'signedIn') {
-        navigation.popTo('Home', { screen: 'Inbox' });
+        openInbox(navigation);
       }
       break;
   }

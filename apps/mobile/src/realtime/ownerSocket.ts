@@ -8,7 +8,7 @@ interface OwnerSocketOptions {
   onDelete: (suggestionIds: string[]) => void;
 }
 
-export interface OwnerSocket {
+interface OwnerSocket {
   /** Joins the room of each box in `getBoxIds()` that this connection has not joined. */
   joinNewBoxes(): void;
   reconnect(): void;

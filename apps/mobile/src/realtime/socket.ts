@@ -15,7 +15,7 @@ interface ClientEvents {
   'thread:join': (request: { replyToken: string }, acknowledge: Acknowledge) => void;
 }
 
-export type AppSocket = Socket<ServerEvents, ClientEvents>;
+type AppSocket = Socket<ServerEvents, ClientEvents>;
 
 /** Opens a socket that reconnects with Socket.IO's own backoff. */
 export function openSocket(auth?: { sessionToken: string }): AppSocket {

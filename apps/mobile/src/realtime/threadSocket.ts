@@ -1,6 +1,6 @@
 import { openSocket, reconnectIfInactive } from './socket';
 
-export interface ThreadSocket {
+interface ThreadSocket {
   reconnect(): void;
   close(): void;
 }

@@ -8,18 +8,18 @@ function renderBoxPoster(overrides: Partial<Box>, whiteLabel = false) {
 }
 
 describe('renderPoster', () => {
-  it('renders markup in the question as text', async () => {
+  test('renders markup in the question as text', async () => {
     const poster = await renderBoxPoster({ question: '</title><script>alert(1)</script>' });
 
     expect(poster).not.toContain('<script');
   });
 
-  it('names the app unless it is white-label', async () => {
+  test('names the app unless it is white-label', async () => {
     expect(await renderBoxPoster({}, false)).toMatch(/unsaid/i);
     expect(await renderBoxPoster({}, true)).not.toMatch(/unsaid/i);
   });
 
-  it('sets dark text on a light brand color', async () => {
+  test('sets dark text on a light brand color', async () => {
     const poster = await renderBoxPoster({ brandColor: '#F4C84A' });
 
     expect(poster).toContain('background: #F4C84A; color: #000000');

@@ -11,7 +11,7 @@ function registerFakeServices() {
 }
 
 describe('shareTemporaryFile', () => {
-  it('deletes the file only after the share has ended', async () => {
+  test('deletes the file only after the share has ended', async () => {
     const { files } = registerFakeServices();
 
     const share = shareTemporaryFile(file);
@@ -21,7 +21,7 @@ describe('shareTemporaryFile', () => {
     expect(files.deleteFile).toHaveBeenCalledWith(file);
   });
 
-  it('deletes the file and rejects if the share fails', async () => {
+  test('deletes the file and rejects if the share fails', async () => {
     const { files, sharing } = registerFakeServices();
     jest.mocked(sharing.shareFile).mockRejectedValue(new Error('Share failed'));
 

@@ -9,8 +9,3 @@ export async function shareTemporaryFile(file: TemporaryFile): Promise<void> {
     await files.deleteFile(file);
   }
 }
-
-/** `fileName` includes the extension. */
-export async function sharePdf(fileName: string, html: string): Promise<void> {
-  await shareTemporaryFile(await getServices().pdfRenderer.renderPdf({ fileName, html }));
-}

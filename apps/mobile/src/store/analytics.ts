@@ -40,7 +40,8 @@ export async function loadAnalytics(): Promise<void> {
     ({ data }) => useAnalyticsStore.setState({ result: { query, analytics: data } }),
     signal,
   );
-  if (signal.aborted) return;
+  // `cancelled` without an abort means that the session ended, and the store is the next owner's.
+  if (signal.aborted || error?.code === 'cancelled') return;
   const isBoxDeleted = boxId !== undefined && error?.code === 'not_found';
   if (isBoxDeleted) updateAnalyticsQuery({ boxId: undefined });
   else useAnalyticsStore.setState({ error });

@@ -1,4 +1,4 @@
-import { type ApiError, toApiError } from '../api/errors';
+import { type ApiError, hasErrorCode, toApiError } from '../api/errors';
 import * as api from '../api/generated';
 import { createOwnerStore } from './ownerStores';
 
@@ -17,7 +17,7 @@ export async function loadApiKeys(): Promise<void> {
     const { data } = await api.listApiKeys();
     useApiKeysStore.setState({ apiKeys: data.items });
   } catch (error) {
-    useApiKeysStore.setState({ error: toApiError(error) });
+    if (!hasErrorCode(error, 'cancelled')) useApiKeysStore.setState({ error: toApiError(error) });
   }
 }
 

@@ -11,7 +11,7 @@ interface ConnectivityState {
   isServerReachable: boolean;
 }
 
-export const useConnectivityStore = create<ConnectivityState>(() => ({
+const useConnectivityStore = create<ConnectivityState>(() => ({
   isConnected: true,
   isServerReachable: true,
 }));

@@ -1,13 +1,15 @@
 import { getSessionOptions } from '../api/clients';
+import { ApiError } from '../api/errors';
 import { type ExportSuggestionsCsvData, getReport } from '../api/generated';
 import { client } from '../api/generated/client.gen';
 import { renderReport } from '../reports/report';
 import { getServices, type TemporaryFile } from '../services';
+import { isOffline } from './connectivity';
 import { getOptimisticData } from './optimisticData';
 import { type DateRange, getTrendInterval } from './periods';
 import { useSessionStore } from './session';
 
-export interface ExportScope extends DateRange {
+interface ExportScope extends DateRange {
   /** Undefined stands for all boxes. */
   boxId: string | undefined;
 }
@@ -23,6 +25,8 @@ export async function downloadCsv(
 ): Promise<TemporaryFile> {
   const { session } = useSessionStore.getState();
   if (!session) throw new Error('downloadCsv() requires a session.');
+  // The download bypasses the API client, which would classify this failure.
+  if (isOffline()) throw new ApiError({ code: 'network_error', message: 'The app is offline.' });
   return getServices().files.downloadFile({
     fileName: getFileName(scope, 'csv'),
     mimeType: 'text/csv',
@@ -43,10 +47,9 @@ export async function createReportPdf(
     query: { ...scope, interval: getTrendInterval(scope), includeSuggestions },
   });
   const { account, boxes } = getOptimisticData();
+  const box = boxes.length === 1 ? boxes[0] : boxes.find(({ id }) => id === scope.boxId);
   const html = renderReport(report, {
-    title:
-      boxes.find((box) => box.id === scope.boxId || boxes.length === 1)?.question ??
-      'All suggestion boxes',
+    title: box?.question ?? 'All suggestion boxes',
     whiteLabel: account?.limits.features.includes('white_label') ?? false,
   });
   return getServices().pdfRenderer.renderPdf({ fileName: getFileName(scope, 'pdf'), html });

@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import type { ApiError } from '../api/errors';
 import type { Suggestion } from '../api/generated';
 import { fetchNonEmptyPage, type SuggestionPage } from '../api/suggestionPages';
 import { runQuery, useCacheStore } from './cache';
 import { isOffline, useIsOffline } from './connectivity';
-import type { InboxFilters } from './inboxFilters';
+import { areFiltersEqual, type InboxFilters } from './inboxFilters';
 import { type InboxList, mergeNextPage, selectRows, toListQuery } from './inboxList';
 import { useInboxStore } from './inboxState';
 import { getOptimisticData, useOptimisticData } from './optimisticData';
@@ -18,32 +17,30 @@ export interface Inbox {
   /** Until `status` is `ready`, the cached rows that match. */
   rows: Suggestion[];
   status: LoadStatus;
+  /** Why the first page or the next one is missing. `retryInboxLoad` requests it again. */
   error: ApiError | null;
   hasNextPage: boolean;
-  isLoadingNextPage: boolean;
-  nextPageError: ApiError | null;
 }
 
 export function useInbox(): Inbox {
-  const { filters, search, nextPageController, nextPageError, ...state } = useInboxStore();
+  const filters = useInboxFilters();
+  const search = useInboxSearch();
   const suggestions = useOptimisticData((data) => data.suggestions);
   const hasCache = useOptimisticData((data) => data.hasLoadedBoxes);
-  const error = useRefreshStore((refreshState) => refreshState.error);
   const isCacheOnly = useIsOffline() && hasCache;
-  const range = isCacheOnly ? null : state.range;
+  const range = useInboxStore((state) => (isCacheOnly ? null : state.range));
+  const nextPageError = useInboxStore((state) => state.nextPageError);
+  const refreshError = useRefreshStore((state) => state.error);
   const rows = useMemo(
     () => selectRows(suggestions, { filters, search, range }),
     [suggestions, filters, search, range],
   );
 
-  return {
-    rows,
-    status: getLoadStatus(range !== null || isCacheOnly, error),
-    error,
-    hasNextPage: Boolean(range?.nextCursor),
-    isLoadingNextPage: nextPageController !== null,
-    nextPageError,
-  };
+  const status = getLoadStatus(range !== null || isCacheOnly, refreshError);
+  if (range?.nextCursor) {
+    return { rows, status, hasNextPage: true, error: nextPageError };
+  }
+  return { rows, status, hasNextPage: false, error: status === 'error' ? refreshError : null };
 }
 
 export function useInboxFilters(): InboxFilters {
@@ -54,9 +51,13 @@ export function useInboxSearch(): string {
   return useInboxStore((state) => state.search);
 }
 
+export function useIsSearchOpen(): boolean {
+  return useInboxStore((state) => state.isSearchOpen);
+}
+
 /** Replaces every filter. */
 export function setInboxFilters(filters: InboxFilters): void {
-  if (!shallow(filters, useInboxStore.getState().filters)) {
+  if (!areFiltersEqual(filters, useInboxStore.getState().filters)) {
     restartList({ filters });
   }
 }
@@ -73,6 +74,19 @@ export function setInboxSearch(text: string): void {
   if (search !== useInboxStore.getState().search) {
     restartList({ search });
   }
+}
+
+export function openSearch(): void {
+  useInboxStore.setState({ isSearchOpen: true });
+}
+
+export function closeSearch(): void {
+  useInboxStore.setState({ isSearchOpen: false });
+  setInboxSearch('');
+}
+
+export function retryInboxLoad(): Promise<void> {
+  return useInboxStore.getState().range ? loadNextPage() : refreshOwnerData();
 }
 
 /** Does nothing while offline, at the end of the list, or while a page is loading. */

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { countSuggestions } from '../api/generated';
 import { adjustCount, MAX_COUNT, type OwnerData } from '../offline/ownerData';
@@ -28,8 +28,13 @@ export function useFlaggedCount(boxId?: string): number {
  */
 export function useMatchCount(filters: InboxFilters): number | null {
   const isOffline = useIsOffline();
-  const cachedCount = useCacheStore((data) => countMatches(data, filters));
-  const optimisticCount = useOptimisticData((data) => countMatches(data, filters));
+  const cachedRows = useCacheStore((data) => data.suggestions);
+  const optimisticRows = useOptimisticData((data) => data.suggestions);
+  const cachedCount = useMemo(() => countMatches(cachedRows, filters), [cachedRows, filters]);
+  const optimisticCount = useMemo(
+    () => countMatches(optimisticRows, filters),
+    [optimisticRows, filters],
+  );
   const [serverCount, setServerCount] = useState<ServerCount | null>(null);
 
   // `cachedCount` is a dependency because a change in it means that the server's count is stale.
@@ -55,8 +60,8 @@ export function useMatchCount(filters: InboxFilters): number | null {
     : null;
 }
 
-function countMatches(data: OwnerData, filters: InboxFilters): number {
-  return filterSuggestions(Object.values(data.suggestions), filters).length;
+function countMatches(rowsById: OwnerData['suggestions'], filters: InboxFilters): number {
+  return filterSuggestions(Object.values(rowsById), filters).length;
 }
 
 function sumBoxCounts(

@@ -1,6 +1,8 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
+
 import type { Moderation, ResolutionStatus, Suggestion } from '../api/generated';
 import type { SuggestionQuery } from '../api/suggestionPages';
-import { formatIsoDate } from '../format/dates';
 import { type DateRange, getDateRange, type Period } from './periods';
 
 /** An undefined filter matches every suggestion. */
@@ -11,7 +13,6 @@ export interface InboxFilters {
   read?: boolean;
   starred?: boolean;
   resolutionStatus?: ResolutionStatus;
-  replied?: boolean;
   awaitingReply?: boolean;
   date?: Period;
 }
@@ -25,9 +26,14 @@ const EQUALITY_FILTERS = [
   'read',
   'starred',
   'resolutionStatus',
-  'replied',
   'awaitingReply',
 ] as const;
+
+export function areFiltersEqual(first: InboxFilters, second: InboxFilters): boolean {
+  return (
+    first.date === second.date && EQUALITY_FILTERS.every((name) => first[name] === second[name])
+  );
+}
 
 export function toSuggestionQuery({ date, ...equalityFilters }: InboxFilters): SuggestionQuery {
   return { ...equalityFilters, ...(date && getDateRange(date)) };
@@ -36,12 +42,8 @@ export function toSuggestionQuery({ date, ...equalityFilters }: InboxFilters): S
 /** Mirrors the server's filtering, so that cached rows and queued changes obey the filters. */
 export function filterSuggestions(rows: Suggestion[], filters: InboxFilters): Suggestion[] {
   const activeFilters = EQUALITY_FILTERS.filter((name) => filters[name] !== undefined);
-  const dateRange = filters.date && getDateRange(filters.date);
-  return rows.filter(
-    (row) =>
-      activeFilters.every((name) => row[name] === filters[name]) &&
-      (!dateRange || isInDateRange(row, dateRange)),
-  );
+  const matches = rows.filter((row) => activeFilters.every((name) => row[name] === filters[name]));
+  return filters.date ? filterByDateRange(matches, getDateRange(filters.date)) : matches;
 }
 
 /** Searches cached rows, ignoring case and accents, while the server's results are unavailable. */
@@ -58,9 +60,13 @@ export function searchSuggestions(rows: Suggestion[], search: string): Suggestio
   });
 }
 
-function isInDateRange(row: Suggestion, { startDate, endDate }: DateRange): boolean {
-  const date = formatIsoDate(new Date(row.createdAt));
-  return startDate <= date && date <= endDate;
+function filterByDateRange(rows: Suggestion[], { startDate, endDate }: DateRange): Suggestion[] {
+  const startMs = parseISO(startDate).getTime();
+  const endMs = endOfDay(parseISO(endDate)).getTime();
+  return rows.filter((row) => {
+    const createdAtMs = Date.parse(row.createdAt);
+    return startMs <= createdAtMs && createdAtMs <= endMs;
+  });
 }
 
 function foldText(text: string): string {

@@ -1,7 +1,7 @@
 import type { Suggestion } from '../api/generated';
 import type { SuggestionPage, SuggestionQuery } from '../api/suggestionPages';
 import type { OwnerData } from '../offline/ownerData';
-import { evictSuggestions, mergeSuggestions } from '../offline/suggestionUpdates';
+import { evictSuggestions, mergeSuggestions, sortByActivity } from '../offline/suggestionUpdates';
 import {
   filterSuggestions,
   type InboxFilters,
@@ -48,9 +48,7 @@ export function selectRows(
   suggestions: OwnerData['suggestions'],
   { filters, search, range }: InboxList,
 ): Suggestion[] {
-  const rows = filterSuggestions(Object.values(suggestions), filters).sort(
-    (first, second) => second.activitySequence - first.activitySequence,
-  );
+  const rows = sortByActivity(filterSuggestions(Object.values(suggestions), filters));
   if (range === null) {
     return searchSuggestions(rows, search);
   }

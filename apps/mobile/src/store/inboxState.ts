@@ -4,6 +4,7 @@ import type { InboxList } from './inboxList';
 import { createOwnerStore } from './ownerStores';
 
 interface InboxState extends InboxList {
+  isSearchOpen: boolean;
   /** Controls the request for the next page while it is in flight. */
   nextPageController: AbortController | null;
   nextPageError: ApiError | null;
@@ -15,6 +16,7 @@ export const useInboxStore = createOwnerStore<InboxState>({
   filters: DEFAULT_FILTERS,
   search: '',
   range: null,
+  isSearchOpen: false,
   nextPageController: null,
   nextPageError: null,
   openThreadId: null,

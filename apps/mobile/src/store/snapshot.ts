@@ -46,8 +46,9 @@ export function commitSnapshot({ account, boxes, headPage, threadId, thread }: S
   if (threadId !== null) {
     data = thread ? mergeThread(data, thread) : evictSuggestions(data, [threadId]);
   }
-  useCacheStore.setState(data);
+  // The range is set first, because a cache subscriber resets it if the filtered box is gone.
   useInboxStore.setState({ range: merged.range });
+  useCacheStore.setState(data);
 }
 
 async function fetchListHead(

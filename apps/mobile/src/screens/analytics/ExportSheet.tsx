@@ -16,12 +16,13 @@ import {
 } from '../../components';
 import { formatNumber } from '../../format/numbers';
 import { shareTemporaryFile } from '../../reports/shareFile';
+import { useBox } from '../../store/boxes';
 import { createReportPdf, downloadCsv } from '../../store/exports';
 import { getDateRange, type Period } from '../../store/periods';
-import { showToast } from '../../store/toast';
 import { spacing } from '../../theme';
 import { BoxMenuSheet, useBoxMenuLabel } from '../shared/BoxMenuSheet';
 import { PeriodField } from '../shared/PeriodField';
+import { reportShareFailure } from '../shared/reportShareFailure';
 import { useAsyncAction } from '../shared/useAsyncAction';
 
 type ExportFormat = 'PDF' | 'CSV';
@@ -52,7 +53,9 @@ function describeProgress(byteCount: number): string {
 
 export function ExportSheet({ ref, initialBoxId, initialPeriod }: ExportSheetProps): ReactElement {
   const [format, setFormat] = useState<ExportFormat>('PDF');
-  const [boxId, setBoxId] = useState(initialBoxId);
+  const [selectedBoxId, setSelectedBoxId] = useState(initialBoxId);
+  // Falls back to all boxes if the selected one is deleted.
+  const boxId = useBox(selectedBoxId)?.id;
   const [period, setPeriod] = useState(initialPeriod);
   const [includeSuggestions, setIncludeSuggestions] = useState(true);
   const [byteCount, setByteCount] = useState(0);
@@ -66,9 +69,7 @@ export function ExportSheet({ ref, initialBoxId, initialPeriod }: ExportSheetPro
       ? downloadCsv(scope, setByteCount)
       : createReportPdf(scope, includeSuggestions));
     await ref.current?.close();
-    await shareTemporaryFile(file).catch(() =>
-      showToast({ message: 'We couldn’t share the file. Please try again.' }),
-    );
+    await shareTemporaryFile(file).catch(reportShareFailure);
   });
 
   return (
@@ -100,7 +101,7 @@ export function ExportSheet({ ref, initialBoxId, initialPeriod }: ExportSheetPro
       <View>
         <SelectField label="Box" value={boxLabel} onPress={() => boxSheetRef.current?.open()} />
         {/* iOS presents a second modal only from inside the first. */}
-        <BoxMenuSheet ref={boxSheetRef} boxId={boxId} onChange={setBoxId} />
+        <BoxMenuSheet ref={boxSheetRef} boxId={boxId} onChange={setSelectedBoxId} />
       </View>
       <PeriodField
         label="Dates"

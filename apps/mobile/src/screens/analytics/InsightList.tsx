@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 
 import type { Insight } from '../../api/generated';
 import { Card, Column, Field, Icon, Row, Text } from '../../components';
+import { openInbox } from '../../navigation/openInbox';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { AnalyticsQuery } from '../../store/analytics';
-import { setInboxFilters } from '../../store/inbox';
-import { DEFAULT_FILTERS, type InboxFilters } from '../../store/inboxFilters';
 import { describeInsight } from './describeInsight';
 
 interface InsightListProps {
@@ -16,16 +15,12 @@ interface InsightListProps {
 
 export function InsightList({ insights, query }: InsightListProps): ReactElement {
   const navigation = useRootNavigation();
-
-  function openInbox(filters: Partial<InboxFilters>): void {
-    setInboxFilters({ ...DEFAULT_FILTERS, boxId: query.boxId, date: query.period, ...filters });
-    navigation.popTo('Home', { screen: 'Inbox' });
-  }
+  const scope = { boxId: query.boxId, date: query.period };
 
   return (
     <Field label="Insights">
       {insights.map(describeInsight).map(({ icon, title, caption, filters }) => (
-        <Card key={title} onPress={() => openInbox(filters)}>
+        <Card key={title} onPress={() => openInbox(navigation, { ...scope, ...filters })}>
           <Row gap="lg">
             <Icon icon={icon} color="tint" />
             <Column fill>

@@ -3,7 +3,8 @@ import { type ReactElement, useState } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { AppBar, Column, Field, ListRow, Screen, ScreenBody, Text } from '../../components';
-import { formatCappedCount, formatQuantity } from '../../format/numbers';
+import { formatCappedQuantity, formatQuantity } from '../../format/numbers';
+import { openInbox } from '../../navigation/openInbox';
 import type { StackScreenProps } from '../../navigation/routes';
 import { type OwnerBox, updateBox, useBox } from '../../store/boxes';
 import { createStyles, spacing } from '../../theme';
@@ -14,17 +15,14 @@ import { MissingBoxScreen } from './MissingBoxScreen';
 import { ListEntryField } from './ListEntryField';
 import { mergePhrases } from './listInput';
 import { RemovableChips } from './RemovableChips';
-import { useOpenInbox } from './useOpenInbox';
 
 export function BlockedWordsScreen({
   navigation,
   route,
 }: StackScreenProps<'BlockedWords'>): ReactElement {
   const box = useBox(route.params.boxId);
-  const openInbox = useOpenInbox(route.params.boxId);
   if (!box) return <MissingBoxScreen boxId={route.params.boxId} />;
 
-  const flaggedNoun = box.flaggedCount === 1 ? 'suggestion' : 'suggestions';
   return (
     <Screen>
       <OfflineBanner />
@@ -35,9 +33,9 @@ export function BlockedWordsScreen({
           <ListRow
             chevron
             icon={Flag}
-            title={`${formatCappedCount(box.flaggedCount)} flagged ${flaggedNoun}`}
+            title={formatCappedQuantity(box.flaggedCount, 'flagged suggestion')}
             description="The sender may only be quoting it"
-            onPress={() => openInbox('flagged')}
+            onPress={() => openInbox(navigation, { boxId: box.id, moderation: 'flagged' })}
           />
         )}
       </ScreenBody>
@@ -65,7 +63,7 @@ function BlockedWordsForm({ box }: { box: OwnerBox }): ReactElement {
     // Cleared before the request, so that the next word can be typed at once.
     setText('');
     const isSaved = await saveWords(mergePhrases({ items: box.blockedWords, text: enteredText }));
-    if (!isSaved) setText(enteredText);
+    if (!isSaved) setText((laterText) => `${enteredText}\n${laterText}`.trim());
   }
 
   return (

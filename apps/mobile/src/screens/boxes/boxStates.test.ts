@@ -2,7 +2,7 @@ import { buildBox, getIds } from '../../../test/factories';
 import { sortBoxes } from './boxStates';
 
 describe('sortBoxes', () => {
-  it('orders by state, then by unread count, then newest first', () => {
+  test('orders by state, then by unread count, then newest first', () => {
     const boxes = [
       buildBox({ id: 'draft', status: 'draft' }),
       buildBox({ id: 'older', createdAt: '2026-01-01T00:00:00Z' }),

@@ -34,7 +34,7 @@ describe('validateBoxInput', () => {
     });
   });
 
-  it('accepts the removal of every optional setting', () => {
+  test('accepts the removal of every optional setting', () => {
     const input = {
       description: '',
       password: null,
@@ -46,7 +46,7 @@ describe('validateBoxInput', () => {
     expect(validateBoxInput(input)).toEqual({});
   });
 
-  it('reports every invalid field at once', () => {
+  test('reports every invalid field at once', () => {
     expect(validateBoxInput({ question: '', password: '', maxSubmissions: NaN })).toEqual({
       question: 'Ask a question of at least 5 characters.',
       password: 'Use at least 6 characters.',
@@ -54,7 +54,7 @@ describe('validateBoxInput', () => {
     });
   });
 
-  it('names the entry that is not a domain', () => {
+  test('names the entry that is not a domain', () => {
     const errors = validateBoxInput({ allowedDomains: ['example.edu', 'staff'] });
 
     expect(errors.allowedDomains).toContain('“staff”');
@@ -62,7 +62,7 @@ describe('validateBoxInput', () => {
 });
 
 describe('validateChannelLabel', () => {
-  it.each([
+  test.each([
     ['Intranet', undefined],
     ['  ', 'Give the channel a name.'],
     [' email ', 'This box already has a channel with that name.'],

@@ -1,7 +1,7 @@
 import { mergeDomains, mergePhrases } from './listInput';
 
 describe('mergePhrases', () => {
-  it.each([
+  test.each([
     ['commas and semicolons', 'Pay, Office space;Tools,'],
     ['CRLF lines', 'Pay\r\n\r\n Office   space \r\nTools'],
     ['spreadsheet cells', 'Pay\tOffice space\tTools'],
@@ -12,11 +12,11 @@ describe('mergePhrases', () => {
     expect(mergePhrases({ items: [], text })).toEqual(['Pay', 'Office space', 'Tools']);
   });
 
-  it('keeps the first spelling of a repeated entry', () => {
+  test('keeps the first spelling of a repeated entry', () => {
     expect(mergePhrases({ items: ['Pay'], text: 'PAY, Tools, tools' })).toEqual(['Pay', 'Tools']);
   });
 
-  it('keeps punctuation that belongs to an entry', () => {
+  test('keeps punctuation that belongs to an entry', () => {
     expect(mergePhrases({ items: [], text: 'c++\n1.5 days\n-ism' })).toEqual([
       'c++',
       '1.5 days',
@@ -26,14 +26,14 @@ describe('mergePhrases', () => {
 });
 
 describe('mergeDomains', () => {
-  it.each(['@Example.edu ', 'sam@example.edu', 'https://www.example.edu/', 'example.edu.'])(
+  test.each(['@Example.edu ', 'sam@example.edu', 'https://www.example.edu/', 'example.edu.'])(
     'reads %j as its domain',
     (text) => {
       expect(mergeDomains({ items: [], text })).toEqual(['example.edu']);
     },
   );
 
-  it('also splits on spaces', () => {
+  test('also splits on spaces', () => {
     expect(mergeDomains({ items: ['a.edu'], text: 'b.edu  c.edu, A.edu' })).toEqual([
       'a.edu',
       'b.edu',

@@ -5,7 +5,7 @@ import { type ReactElement, useRef, useState } from 'react';
 
 import { AppBar, IconButton, type SheetHandle, TextButton } from '../../components';
 import { useBoxes } from '../../store/boxes';
-import { setInboxFilters, setInboxSearch, useInboxFilters } from '../../store/inbox';
+import { openSearch, setInboxFilters, useInboxFilters, useIsSearchOpen } from '../../store/inbox';
 import { BoxMenuSheet, useBoxMenuLabel } from '../shared/BoxMenuSheet';
 import { FilterBar } from './filters/FilterBar';
 import { FilterSheet } from './filters/FilterSheet';
@@ -18,16 +18,11 @@ export function InboxHeader(): ReactElement {
   const boxSheetRef = useRef<SheetHandle>(null);
   const filterSheetRef = useRef<SheetHandle>(null);
   const [draftFilters, setDraftFilters] = useState(filters);
-  const [isSearching, setIsSearching] = useState(false);
+  const isSearchOpen = useIsSearchOpen();
 
   function openFilterSheet(): void {
     setDraftFilters(filters);
     filterSheetRef.current?.open();
-  }
-
-  function cancelSearch(): void {
-    setIsSearching(false);
-    setInboxSearch('');
   }
 
   const filterButton = (
@@ -35,8 +30,8 @@ export function InboxHeader(): ReactElement {
   );
   return (
     <>
-      {isSearching ? (
-        <SearchBar filterButton={filterButton} onCancel={cancelSearch} />
+      {isSearchOpen ? (
+        <SearchBar filterButton={filterButton} />
       ) : (
         <AppBar
           large
@@ -53,7 +48,7 @@ export function InboxHeader(): ReactElement {
           }
           iconButtons={
             <>
-              <IconButton icon={Search} label="Search" onPress={() => setIsSearching(true)} />
+              <IconButton icon={Search} label="Search" onPress={openSearch} />
               {filterButton}
             </>
           }

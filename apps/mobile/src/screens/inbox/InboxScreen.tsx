@@ -1,4 +1,4 @@
-import { type ReactElement, useLayoutEffect } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '../../components';
@@ -14,11 +14,13 @@ import { useSelection } from './selection/useSelection';
 export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactElement {
   const inbox = useInbox();
   const selection = useSelection(inbox.rows);
+  const { clearSelection } = selection;
   const display = selection.isActive ? 'none' : 'flex';
 
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display } });
   }, [navigation, display]);
+  useEffect(() => navigation.addListener('blur', clearSelection), [navigation, clearSelection]);
 
   return (
     <Screen>

@@ -4,20 +4,15 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Icon, IconButton, Row, TextButton, TextField } from '../../components';
-import { MAX_SEARCH_LENGTH, setInboxSearch } from '../../store/inbox';
+import { closeSearch, MAX_SEARCH_LENGTH, setInboxSearch } from '../../store/inbox';
 import { spacing } from '../../theme';
 import { useHardwareBack } from './useHardwareBack';
 
 const DEBOUNCE_DELAY_MS = 250;
 
-interface SearchBarProps {
-  filterButton: ReactNode;
-  onCancel: () => void;
-}
-
-export function SearchBar({ filterButton, onCancel }: SearchBarProps): ReactElement {
+export function SearchBar({ filterButton }: { filterButton: ReactNode }): ReactElement {
   const [text, setText] = useState('');
-  useHardwareBack(onCancel);
+  useHardwareBack(closeSearch);
 
   useEffect(() => {
     const timer = setTimeout(() => setInboxSearch(text), DEBOUNCE_DELAY_MS);
@@ -59,7 +54,7 @@ export function SearchBar({ filterButton, onCancel }: SearchBarProps): ReactElem
         />
       </Column>
       {filterButton}
-      <TextButton label="Cancel" onPress={onCancel} />
+      <TextButton label="Cancel" onPress={closeSearch} />
     </Row>
   );
 }

@@ -57,8 +57,8 @@ export const statusCommands: SuggestionCommand[] = RESOLUTION_STATUS_OPTIONS.map
 );
 
 function restoreSuggestions(ids: string[]): void {
-  updateSuggestions(ids, { moderation: 'visible' });
   showToast({ message: 'Restored to the inbox' });
+  updateSuggestions(ids, { moderation: 'visible' });
 }
 
 export function confirmDeletion(suggestionCount: number): Promise<boolean> {

@@ -12,7 +12,7 @@ import {
   Text,
   TextField,
 } from '../../components';
-import { countCharacters, getCounterProps, normalizeText } from '../../format/text';
+import { getCounterProps, getExcessLengthError, normalizeText } from '../../format/text';
 import type { StackScreenProps } from '../../navigation/routes';
 import { updateAccount, useAccount } from '../../store/account';
 import { showToast } from '../../store/toast';
@@ -34,17 +34,11 @@ export function AccountScreen({ navigation }: StackScreenProps<'Account'>): Reac
   );
 }
 
-function validateName(displayName: string): string | null {
-  return countCharacters(displayName) > MAX_NAME_LENGTH
-    ? `Use at most ${MAX_NAME_LENGTH} characters.`
-    : null;
-}
-
 function AccountForm({ account }: { account: Account }): ReactElement {
   const [nameInput, setNameInput] = useState(account.displayName);
   const displayName = normalizeText(nameInput);
   const isChanged = displayName !== account.displayName;
-  const validationError = validateName(displayName);
+  const validationError = getExcessLengthError(displayName, MAX_NAME_LENGTH);
   const saveAction = useAsyncAction(async () => {
     await updateAccount({ displayName });
     showToast({ message: 'Name saved' });
@@ -72,7 +66,10 @@ function AccountForm({ account }: { account: Account }): ReactElement {
         returnKeyType="done"
         value={nameInput}
         error={validationError ?? (saveAction.error && getErrorMessage(saveAction.error))}
-        onChangeText={setNameInput}
+        onChangeText={(text) => {
+          setNameInput(text);
+          saveAction.clearError();
+        }}
         {...getCounterProps(nameInput, MAX_NAME_LENGTH)}
       />
       <Field label="Signs in with">

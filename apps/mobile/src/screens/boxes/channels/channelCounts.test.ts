@@ -2,7 +2,7 @@ import { buildChannel } from '../../../../test/factories';
 import { describeChannelCounts } from './channelCounts';
 
 describe('describeChannelCounts', () => {
-  it.each([
+  test.each([
     [{ openCount: 0, submitCount: 0 }, 'Not opened yet'],
     [{ openCount: 12, submitCount: 0 }, '12 opens · under 5 sent'],
     [{ openCount: 1_880, submitCount: 70 }, '1,880 opens · 70+ sent'],

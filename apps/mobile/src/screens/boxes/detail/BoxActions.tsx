@@ -6,12 +6,12 @@ import type { ReactElement } from 'react';
 
 import { Badge, ListRow, ToggleRow } from '../../../components';
 import { formatCappedCount } from '../../../format/numbers';
+import { openInbox } from '../../../navigation/openInbox';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import { deleteBox, type OwnerBox } from '../../../store/boxes';
 import { requestConfirmation } from '../../../store/confirmation';
 import { showToast } from '../../../store/toast';
 import { hasLink } from '../sharing/boxLinks';
-import { useOpenInbox } from '../useOpenInbox';
 import {
   describeBlockedWords,
   describeChannels,
@@ -23,7 +23,6 @@ import { useSetBoxStatus } from './useSetBoxStatus';
 export function BoxActions({ box }: { box: OwnerBox }): ReactElement {
   const { id: boxId, unreadCount } = box;
   const navigation = useRootNavigation();
-  const openInbox = useOpenInbox(boxId);
   const setBoxStatus = useSetBoxStatus(boxId);
   const isPublished = box.status !== 'draft';
 
@@ -36,8 +35,8 @@ export function BoxActions({ box }: { box: OwnerBox }): ReactElement {
     });
     if (!isConfirmed) return;
     navigation.goBack();
-    deleteBox(boxId);
     showToast({ message: 'Box deleted' });
+    deleteBox(boxId);
   }
 
   return (
@@ -55,7 +54,7 @@ export function BoxActions({ box }: { box: OwnerBox }): ReactElement {
             icon={Inbox}
             title="Suggestions"
             trailing={unreadCount > 0 && <Badge label={`${formatCappedCount(unreadCount)} new`} />}
-            onPress={() => openInbox('visible')}
+            onPress={() => openInbox(navigation, { boxId })}
           />
         </>
       )}

@@ -9,12 +9,13 @@ import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import { useHasFeature } from '../../../store/account';
 import type { OwnerBox } from '../../../store/boxes';
 import { createStyles, opacities, spacing } from '../../../theme';
+import { reportShareFailure } from '../../shared/reportShareFailure';
 import { useAsyncAction } from '../../shared/useAsyncAction';
 import { BOX_STATE_LABELS } from '../boxStates';
 import { BoxLink } from '../sharing/BoxLink';
 import { hasLink, type LinkedBox } from '../sharing/boxLinks';
 import { BoxQrCode } from '../sharing/BoxQrCode';
-import { reportShareFailure, sharePoster } from '../sharing/shareBox';
+import { sharePoster } from '../sharing/shareBox';
 import { useSetBoxStatus } from './useSetBoxStatus';
 
 const QR_CODE_SIZE = 184;

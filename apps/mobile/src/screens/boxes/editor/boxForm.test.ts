@@ -16,7 +16,7 @@ function getChanges(edits: Partial<BoxForm>, features = PRO_FEATURES) {
 }
 
 describe('getChangedFields', () => {
-  it('ignores edits that normalize to the saved value', () => {
+  test('ignores edits that normalize to the saved value', () => {
     const edits = {
       question: ` ${savedForm.question}\n`,
       categories: { items: ['Tools'], text: 'tools' },
@@ -26,29 +26,29 @@ describe('getChangedFields', () => {
     expect(getChanges(edits)).toStrictEqual({});
   });
 
-  it('keeps the saved slug when the field is emptied', () => {
+  test('keeps the saved slug when the field is emptied', () => {
     expect(getChanges({ slug: ' ' })).toStrictEqual({});
   });
 
-  it('trims a new password as the server does', () => {
+  test('trims a new password as the server does', () => {
     expect(getChanges({ password: ' abc   ' })).toStrictEqual({ password: 'abc' });
   });
 
-  it('omits domains unless the email mode uses them', () => {
+  test('omits domains unless the email mode uses them', () => {
     const allowedDomains = { items: [], text: 'not a domain' };
 
     expect(getChanges({ emailMode: 'any', allowedDomains })).toStrictEqual({ emailMode: 'any' });
   });
 
-  it('includes an empty domain list when the email mode starts to use it', () => {
+  test('includes an empty domain list when the email mode starts to use it', () => {
     expect(getChanges({ emailMode: 'domains' })).toHaveProperty('allowedDomains', []);
   });
 
-  it('omits the fields that the plan lacks', () => {
+  test('omits the fields that the plan lacks', () => {
     expect(getChanges({ slug: 'our-team', brandColor: '#2F5FD0' }, [])).toStrictEqual({});
   });
 
-  it('restores every field of a rejected edit', () => {
+  test('restores every field of a rejected edit', () => {
     const box = buildBox({ hasPassword: true, maxSubmissions: 10 });
     const fields = { slug: 'taken', password: null, maxSubmissions: null, blockedWords: ['idiot'] };
 
@@ -59,7 +59,7 @@ describe('getChangedFields', () => {
 });
 
 describe('parseMaxSubmissions', () => {
-  it.each([
+  test.each([
     [' ', null],
     [' 25 ', 25],
     ['1,000', 1_000],
@@ -74,7 +74,7 @@ describe('parseMaxSubmissions', () => {
 });
 
 describe('getValidColor', () => {
-  it.each([
+  test.each([
     [' 2f5fd0 ', '#2F5FD0'],
     ['#0a7', '#00AA77'],
     ['#2F5F', null],
@@ -85,13 +85,13 @@ describe('getValidColor', () => {
 });
 
 describe('toPreviewBox', () => {
-  it('uses a logo that is picked but not uploaded', () => {
+  test('uses a logo that is picked but not uploaded', () => {
     const form = { ...savedForm, logo: { uri: 'file:///logo.png' } };
 
     expect(toPreviewBox(form, PRO_FEATURES).logoUrl).toBe('file:///logo.png');
   });
 
-  it('drops a half-typed color', () => {
+  test('drops a half-typed color', () => {
     expect(toPreviewBox({ ...savedForm, brandColor: '#2F' }, PRO_FEATURES).brandColor).toBeNull();
   });
 });

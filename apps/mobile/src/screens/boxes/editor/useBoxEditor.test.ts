@@ -20,7 +20,7 @@ function renderEditor(params: BoxRouteParams['BoxEditor']) {
 }
 
 describe('useBoxEditor', () => {
-  it('does not count an untouched template as unsaved changes', async () => {
+  test('does not count an untouched template as unsaved changes', async () => {
     await startTestApp();
 
     const { result } = renderEditor({ template });
@@ -28,13 +28,13 @@ describe('useBoxEditor', () => {
     expect(result.current.hasUnsavedChanges).toBe(false);
   });
 
-  it('requires a question in an untouched new box', async () => {
+  test('requires a question in an untouched new box', async () => {
     await startTestApp();
 
     expect(await renderEditor({}).saveBox()).toEqual({ question: expect.any(String) });
   });
 
-  it('clears only the error of the field that is edited', async () => {
+  test('clears only the error of the field that is edited', async () => {
     await startTestApp();
     const { result, editForm, saveBox } = renderEditor({});
     editForm({ maxSubmissions: '0' });
@@ -45,7 +45,7 @@ describe('useBoxEditor', () => {
     expect(Object.keys(result.current.formProps.errors)).toEqual(['maxSubmissions']);
   });
 
-  it('does not overwrite a field that another phone changed meanwhile', async () => {
+  test('does not overwrite a field that another phone changed meanwhile', async () => {
     const { server } = await startTestApp();
     const { editForm, saveBox } = renderEditor({ boxId: BOX_ID });
     server.boxes = [buildBox({ description: 'From another phone' })];
@@ -59,7 +59,7 @@ describe('useBoxEditor', () => {
     ]);
   });
 
-  it('shows a rejection that names no field as a form error', async () => {
+  test('shows a rejection that names no field as a form error', async () => {
     const { server } = await startTestApp();
     server.on('POST /boxes', () => buildErrorResponse(403, 'box_limit_reached'));
 
@@ -68,7 +68,7 @@ describe('useBoxEditor', () => {
     expect(errors).toEqual({ form: expect.stringContaining('no room for another box') });
   });
 
-  it('does not recreate a box that another phone deleted meanwhile', async () => {
+  test('does not recreate a box that another phone deleted meanwhile', async () => {
     const { server } = await startTestApp();
     const { editForm, saveBox } = renderEditor({ boxId: BOX_ID });
     server.boxes = [];
@@ -80,7 +80,7 @@ describe('useBoxEditor', () => {
     expect(server.boxes).toEqual([]);
   });
 
-  it('refuses a logo change while offline', async () => {
+  test('refuses a logo change while offline', async () => {
     const { setConnected } = await startTestApp({
       boxes: [buildBox({ logoUrl: 'https://unsaid.example/logo' })],
     });

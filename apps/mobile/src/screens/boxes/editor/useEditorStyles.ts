@@ -1,7 +1,7 @@
 import { createStyles, spacing } from '../../../theme';
 
 export const useEditorStyles = createStyles((colors) => ({
-  /** Labelled fields inside the screen margins. */
+  /** Labeled fields inside the screen margins. */
   fieldGroup: { gap: spacing.xl, paddingHorizontal: spacing.screenMargin, paddingTop: spacing.xl },
   /** A list row together with the controls below it. */
   setting: { borderBottomWidth: 1, borderBottomColor: colors.divider },

@@ -10,9 +10,10 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Button, Icon, Row, Sheet, type SheetHandle, Text } from '../../../components';
 import type { ShareTarget } from '../../../services';
 import { createStyles, opacities, radius, spacing } from '../../../theme';
+import { reportShareFailure } from '../../shared/reportShareFailure';
 import type { LinkedBox } from './boxLinks';
 import { QrCodeRasterizer, type QrCodeRasterizerHandle } from './QrCodeRasterizer';
-import { copyBoxLink, reportShareFailure, shareBoxLink, shareQrCodeImage } from './shareBox';
+import { copyBoxLink, shareBoxLink, shareQrCodeImage } from './shareBox';
 
 const MIN_OPTION_WIDTH = 60;
 

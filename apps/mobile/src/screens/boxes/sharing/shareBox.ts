@@ -1,7 +1,6 @@
 import { renderPoster } from '../../../reports/poster';
-import { sharePdf, shareTemporaryFile } from '../../../reports/shareFile';
+import { shareTemporaryFile } from '../../../reports/shareFile';
 import { getServices, type ShareTarget } from '../../../services';
-import { showToast } from '../../../store/toast';
 import { copyText } from '../../shared/copyText';
 import { getChannelUrl, type LinkedBox } from './boxLinks';
 
@@ -24,10 +23,7 @@ export async function shareQrCodeImage(box: LinkedBox, base64: string): Promise<
 
 export async function sharePoster(box: LinkedBox, whiteLabel: boolean): Promise<void> {
   const html = await renderPoster({ box, whiteLabel, qrCodeUrl: getChannelUrl(box, 'qr_code') });
-  await sharePdf(`poster-${box.slug}.pdf`, html);
-}
-
-export function reportShareFailure(error: unknown): void {
-  getServices().crashReporter.recordError(error);
-  showToast({ message: 'We couldn’t share that. Please try again.' });
+  const fileName = `poster-${box.slug}.pdf`;
+  const file = await getServices().pdfRenderer.renderPdf({ fileName, html });
+  await shareTemporaryFile(file);
 }

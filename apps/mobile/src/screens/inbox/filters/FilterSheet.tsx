@@ -13,7 +13,7 @@ import {
   ToggleRow,
 } from '../../../components';
 import type { Moderation } from '../../../api/generated';
-import { formatCappedCount } from '../../../format/numbers';
+import { formatCappedQuantity } from '../../../format/numbers';
 import { setInboxFilters } from '../../../store/inbox';
 import { useMatchCount } from '../../../store/inboxCounts';
 import { DEFAULT_FILTERS, type InboxFilters } from '../../../store/inboxFilters';
@@ -116,13 +116,7 @@ export function FilterSheet({ ref, filters, onChange }: FilterSheetProps): React
   );
 }
 
-function getApplyLabel(matchCount: number | null): string {
-  if (matchCount === null) return 'Show suggestions';
-  return matchCount === 1
-    ? 'Show 1 suggestion'
-    : `Show ${formatCappedCount(matchCount)} suggestions`;
-}
-
+/** A separate component, so that the count is requested only while the sheet is open. */
 function ApplyButton({
   filters,
   onPress,
@@ -130,7 +124,10 @@ function ApplyButton({
   filters: InboxFilters;
   onPress: () => void;
 }): ReactElement {
-  return <Button label={getApplyLabel(useMatchCount(filters))} onPress={onPress} />;
+  const matchCount = useMatchCount(filters);
+  const matches =
+    matchCount === null ? 'suggestions' : formatCappedQuantity(matchCount, 'suggestion');
+  return <Button label={`Show ${matches}`} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({

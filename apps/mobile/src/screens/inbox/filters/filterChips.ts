@@ -1,14 +1,14 @@
-import { DEFAULT_FILTERS, type InboxFilters } from '../../../store/inboxFilters';
+import { RESOLUTION_STATUS_NAMES } from '../../../format/suggestions';
+import { areFiltersEqual, DEFAULT_FILTERS, type InboxFilters } from '../../../store/inboxFilters';
 import { formatPeriod } from '../../../store/periods';
-import { RESOLUTION_STATUS_LABELS } from '../../conversation/resolutionStatuses';
 
-export interface ActiveFilter {
+interface ActiveFilter {
   name: keyof InboxFilters;
   label: string;
 }
 
 /** The one-tap views above the list. Each replaces every filter except the box. */
-export const QUICK_FILTERS = {
+const QUICK_FILTERS = {
   All: {},
   Unread: { read: false },
   Flagged: { moderation: 'flagged' },
@@ -52,15 +52,10 @@ export function listActiveFilters({
     { name: 'category', label: category },
     {
       name: 'resolutionStatus',
-      label: resolutionStatus && RESOLUTION_STATUS_LABELS[resolutionStatus].label,
+      label: resolutionStatus && RESOLUTION_STATUS_NAMES[resolutionStatus],
     },
     { name: 'awaitingReply', label: awaitingReply && 'Waiting for a reply' },
     { name: 'date', label: date && formatPeriod(date) },
   ];
   return candidates.filter((candidate): candidate is ActiveFilter => Boolean(candidate.label));
-}
-
-function areFiltersEqual(left: InboxFilters, right: InboxFilters): boolean {
-  const names = Object.keys({ ...left, ...right }) as (keyof InboxFilters)[];
-  return names.every((name) => left[name] === right[name]);
 }

@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { Column, ErrorText, Text, TextButton } from '../../../components';
 import { useIsOffline } from '../../../store/connectivity';
-import { type Inbox, loadNextPage, useInboxSearch } from '../../../store/inbox';
-import { refreshOwnerData } from '../../../store/refresh';
+import { type Inbox, retryInboxLoad, useInboxSearch } from '../../../store/inbox';
 import { spacing } from '../../../theme';
 import { InboxSkeleton } from './InboxSkeleton';
 
@@ -13,11 +12,11 @@ export function InboxListFooter({ inbox }: { inbox: Inbox }): ReactElement | nul
   const isOffline = useIsOffline();
   const isSearching = useInboxSearch() !== '';
 
-  if (inbox.status === 'error' || inbox.nextPageError) {
+  if (inbox.error) {
     return (
       <Column align="center" style={styles.footer}>
-        <ErrorText message={getErrorMessage(inbox.nextPageError ?? inbox.error)} align="center" />
-        <TextButton label="Retry" onPress={inbox.nextPageError ? loadNextPage : refreshOwnerData} />
+        <ErrorText message={getErrorMessage(inbox.error)} align="center" />
+        <TextButton label="Retry" onPress={retryInboxLoad} />
       </Column>
     );
   }

@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '../../../api/errorMessages';
@@ -6,16 +7,16 @@ import { BoxIllustration } from '../../../brand/BoxIllustration';
 import { EmptyState, ErrorState, Icon } from '../../../components';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import { useBoxes } from '../../../store/boxes';
+import { useIsOffline } from '../../../store/connectivity';
 import {
   type Inbox,
-  loadNextPage,
+  retryInboxLoad,
   setInboxFilters,
   useInboxFilters,
   useInboxSearch,
 } from '../../../store/inbox';
 import { useFlaggedCount } from '../../../store/inboxCounts';
 import { DEFAULT_FILTERS } from '../../../store/inboxFilters';
-import { refreshOwnerData } from '../../../store/refresh';
 import { applyQuickFilter, findQuickFilter } from '../filters/filterChips';
 import { InboxSkeleton } from './InboxSkeleton';
 
@@ -23,22 +24,41 @@ const SKELETON_ROW_COUNT = 5;
 
 /** What the list shows while it has no rows. */
 export function InboxPlaceholder({ inbox }: { inbox: Inbox }): ReactElement {
-  const filters = useInboxFilters();
-  const search = useInboxSearch();
-  const flaggedCount = useFlaggedCount(filters.boxId);
-  const isFiltered = findQuickFilter(filters) !== 'All';
+  const { boxId } = useInboxFilters();
+  const boxes = useBoxes().boxes.filter(({ id }) => boxId === undefined || id === boxId);
+  const isOffline = useIsOffline();
 
-  if (inbox.status === 'error' || inbox.nextPageError) {
+  if (inbox.error) {
     return (
       <ErrorState
         title="We couldn’t load your inbox"
-        message={getErrorMessage(inbox.nextPageError ?? inbox.error)}
-        onRetry={inbox.nextPageError ? loadNextPage : refreshOwnerData}
+        message={getErrorMessage(inbox.error)}
+        onRetry={retryInboxLoad}
       />
     );
   }
   if (inbox.status === 'loading' || inbox.hasNextPage)
     return <InboxSkeleton rowCount={SKELETON_ROW_COUNT} />;
+  // The cache is partial, so an empty list offline does not mean that nothing matches.
+  if (isOffline && boxes.some((box) => box.submissionCount > 0)) {
+    return (
+      <EmptyState
+        illustration={<Icon icon={WifiOff} size="xl" color="textSecondary" />}
+        title="No match on this phone"
+        description="There may be more when you reconnect."
+      />
+    );
+  }
+  return <EmptyResult shareableBoxId={boxes[0]?.id} />;
+}
+
+function EmptyResult({ shareableBoxId }: { shareableBoxId: string | undefined }): ReactElement {
+  const navigation = useRootNavigation();
+  const filters = useInboxFilters();
+  const search = useInboxSearch();
+  const flaggedCount = useFlaggedCount(filters.boxId);
+  const isFiltered = findQuickFilter(filters) !== 'All';
+
   if (isFiltered || search !== '') {
     return (
       <EmptyState
@@ -72,23 +92,16 @@ export function InboxPlaceholder({ inbox }: { inbox: Inbox }): ReactElement {
       />
     );
   }
-  return <EmptyInbox boxId={filters.boxId} />;
-}
-
-function EmptyInbox({ boxId }: { boxId: string | undefined }): ReactElement {
-  const navigation = useRootNavigation();
-  const { boxes } = useBoxes();
-  const box = boxes.find(({ id }) => id === boxId) ?? boxes[0];
   return (
     <EmptyState
       illustration={<BoxIllustration variant="empty" />}
       title="No suggestions yet — share your box"
       description="Answers appear here the moment they are sent."
       action={
-        box
+        shareableBoxId
           ? {
               label: 'Share your box',
-              onPress: () => navigation.navigate('BoxDetail', { boxId: box.id }),
+              onPress: () => navigation.navigate('BoxDetail', { boxId: shareableBoxId }),
             }
           : { label: 'Create a box', onPress: () => navigation.navigate('BoxTemplates') }
       }

@@ -32,7 +32,7 @@ export function RowContent({ suggestion, boxQuestion }: RowContentProps): ReactE
           {category ?? NO_CATEGORY_LABEL}
         </Text>
         {starred && (
-          <View role="img" aria-label="Starred">
+          <View collapsable={false} role="img" aria-label="Starred">
             <Icon icon={Star} size="sm" color="warning" fill="accent" />
           </View>
         )}

@@ -24,8 +24,9 @@ export function RowMarker({ read, selected }: RowMarkerProps): ReactElement {
     );
   }
   if (read) return <View style={styles.unreadMarker} />;
+  // React Native would flatten a view that draws nothing, and drop its label.
   return (
-    <View role="img" aria-label="Unread" style={styles.unreadMarker}>
+    <View collapsable={false} role="img" aria-label="Unread" style={styles.unreadMarker}>
       <StatusMarker color="tint" />
     </View>
   );

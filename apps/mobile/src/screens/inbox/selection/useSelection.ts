@@ -15,9 +15,17 @@ export interface Selection {
   clearSelection: () => void;
 }
 
+function getIdSet(rows: Suggestion[]): Set<string> {
+  return new Set(rows.map((row) => row.id));
+}
+
 export function useSelection(rows: Suggestion[]): Selection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const selectedRows = rows.filter((row) => selectedIds.has(row.id));
+  // A row that leaves the list is deselected, or it would restart multi-select when it returns.
+  if (selectedRows.length < selectedIds.size) setSelectedIds(getIdSet(selectedRows));
+
+  const clearSelection = useCallback(() => setSelectedIds(new Set()), []);
 
   const toggleRow = useCallback((id: string) => {
     Keyboard.dismiss();
@@ -36,7 +44,7 @@ export function useSelection(rows: Suggestion[]): Selection {
     selectedRows,
     isSelected: (id) => selectedIds.has(id),
     toggleRow,
-    selectAll: () => setSelectedIds(new Set(rows.map((row) => row.id))),
-    clearSelection: () => setSelectedIds(new Set()),
+    selectAll: () => setSelectedIds(getIdSet(rows)),
+    clearSelection,
   };
 }

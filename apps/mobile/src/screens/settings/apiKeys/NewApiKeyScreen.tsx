@@ -68,7 +68,10 @@ function LabelForm({ onCreated }: { onCreated: (secretKey: string) => void }): R
         returnKeyType="done"
         value={label}
         error={createAction.error && getLabelErrorMessage(createAction.error)}
-        onChangeText={setLabel}
+        onChangeText={(text) => {
+          setLabel(text);
+          createAction.clearError();
+        }}
         onSubmitEditing={createAction.run}
         {...getCounterProps(label, MAX_LABEL_LENGTH)}
       />

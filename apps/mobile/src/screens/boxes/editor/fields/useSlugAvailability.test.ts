@@ -15,7 +15,7 @@ function renderAvailability(initialSlug: string) {
 }
 
 describe('useSlugAvailability', () => {
-  it('requests only the slug at which typing pauses', async () => {
+  test('requests only the slug at which typing pauses', async () => {
     const { server } = await startTestApp();
     const { rerender } = renderAvailability('our');
 
@@ -25,7 +25,7 @@ describe('useSlugAvailability', () => {
     expect(server.getRequests(ROUTE)).toMatchObject([{ params: { slug: 'our-team' } }]);
   });
 
-  it('ignores a late response for an earlier slug', async () => {
+  test('ignores a late response for an earlier slug', async () => {
     const { server } = await startTestApp();
     server.on(ROUTE, ({ params }) => ({ available: params.slug === 'our-team' }));
     const releaseResponse = server.delayNextResponse(ROUTE);
@@ -39,7 +39,7 @@ describe('useSlugAvailability', () => {
     expect(result.current).toBe('available');
   });
 
-  it.each([
+  test.each([
     [box.slug, 'unchanged'],
     ['a/b', 'invalid'],
   ])('reports %j as %s without a request', async (slug, expectedAvailability) => {
@@ -52,7 +52,7 @@ describe('useSlugAvailability', () => {
     expect(server.getRequests(ROUTE)).toEqual([]);
   });
 
-  it('reports a failed request as unknown', async () => {
+  test('reports a failed request as unknown', async () => {
     const { server } = await startTestApp();
     server.on(ROUTE, () => buildErrorResponse(500, 'internal_error'));
 
