@@ -42,7 +42,7 @@ export function FilterBar(): ReactElement {
         ))}
       </ChipScrollView>
       {selectedName === undefined && (
-        <Row gap="md" style={styles.activeFilters}>
+        <Row gap="md" justify="space-between" style={styles.activeFilters}>
           <ChipScrollView>
             {listActiveFilters(filters).map(({ name, label }) => (
               <Chip
@@ -69,6 +69,7 @@ function ChipScrollView({ children }: { children: ReactNode }): ReactElement {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
       {children}
@@ -78,6 +79,8 @@ function ChipScrollView({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = createStyles((colors) => ({
   bar: { paddingBottom: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  // With the default `flexGrow` of 1, Yoga can stretch the bar to the available height.
+  scrollView: { flexGrow: 0 },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.screenMargin },
   activeFilters: { paddingRight: spacing.screenMargin },
 }));
