@@ -73,7 +73,7 @@ test.describe('the box list', () => {
     await signIn(page, owner);
 
     await expect(getText(page, 'Monthly limit reached')).toBeVisible();
-    await expect(getText(page, /Your box opens again on 1 \w+\./)).toBeVisible();
+    await expect(getText(page, /Your box opens again on 1\s\w+\./)).toBeVisible();
     await expect(getText(page, '50 of 50 this month')).toBeVisible();
     await expect(getBoxCard(page, box)).toContainText('Limit reached');
   });

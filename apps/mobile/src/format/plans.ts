@@ -8,7 +8,7 @@ export const PLAN_NAMES: Record<Plan, string> = {
   enterprise: 'Enterprise',
 };
 
-/** Returns "1 February", the local date on which the monthly count restarts. */
+/** Returns "1 February", with a no-break space: the local date of the next usage reset. */
 export function formatResetDate({ resetsAt }: Usage): string {
-  return format(resetsAt, 'd MMMM');
+  return format(resetsAt, 'd\u00a0MMMM');
 }

@@ -8,8 +8,16 @@ import { opacities, sizes, spacing } from '../../../theme';
 import type { LinkedBox } from './boxLinks';
 import { copyBoxLink } from './shareBox';
 
-function describeAccess({ hasPassword, emailMode }: LinkedBox): string {
-  const steps = [hasPassword && 'a password', emailMode !== 'off' && 'an email'].filter(Boolean);
+function describeEmail({ emailMode, allowedDomains }: LinkedBox): string {
+  if (emailMode !== 'domains') return 'an email';
+  return allowedDomains.length === 1 ? `an email at ${allowedDomains[0]}` : 'an approved email';
+}
+
+function describeAccess(box: LinkedBox): string {
+  const steps = [
+    box.hasPassword && 'a password',
+    box.emailMode !== 'off' && describeEmail(box),
+  ].filter(Boolean);
   return steps.length > 0 ? ` · asks for ${steps.join(' and ')}` : '';
 }
 

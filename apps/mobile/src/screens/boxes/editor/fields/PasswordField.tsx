@@ -27,7 +27,7 @@ export function PasswordField({
       <ToggleRow
         icon={KeyRound}
         title="Password"
-        description={isEnabled ? 'People enter it first' : 'Anyone with the link can open it'}
+        description={isEnabled ? 'People enter it first' : 'No password needed'}
         divider={false}
         value={isEnabled}
         onChange={(isOn) => onChange({ password: isOn ? initialPassword : null })}
