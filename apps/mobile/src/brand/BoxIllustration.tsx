@@ -10,11 +10,9 @@ const VIEW_BOX_HEIGHT = 176;
 const VIEW_BOX = `22 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`;
 const NOTE_BOUNDS = { x: 72, y: 8, width: 62, height: 84 };
 
-/** `dropping` animates the note into the slot once. */
-export type BoxIllustrationVariant = 'note' | 'dropping' | 'empty' | 'closed';
-
 interface BoxIllustrationProps {
-  variant: BoxIllustrationVariant;
+  /** `dropping` animates the note into the slot once. */
+  variant: 'note' | 'dropping' | 'empty' | 'closed';
   width?: number;
 }
 

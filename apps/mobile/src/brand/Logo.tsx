@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { Text } from '../components/Text';
-import { spacing, useColors } from '../theme';
+import { Row, Text } from '../components';
+import { useColors } from '../theme';
 
 const MARK_SIZE = 26;
 
 export function Logo(): ReactElement {
   const colors = useColors();
   return (
-    <View accessible role="img" aria-label="Unsaid" style={styles.logo}>
+    <Row accessible role="img" aria-label="Unsaid" gap="sm">
       <Svg width={MARK_SIZE} height={MARK_SIZE} viewBox="0 0 64 64">
         <Path d="M6 30h8v22h36V30h8v30H6Z" fill={colors.text} />
         <Rect
@@ -22,13 +21,9 @@ export function Logo(): ReactElement {
           fill={colors.accent}
         />
       </Svg>
-      <Text variant="title" allowFontScaling={false}>
+      <Text variant="title" allowFontScaling={false} numberOfLines={1}>
         unsaid
       </Text>
-    </View>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  logo: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-});

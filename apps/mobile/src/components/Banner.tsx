@@ -6,6 +6,10 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useFontScale } from './useFontScale';
+
+/** Above this scale the action would leave too little width for the text beside it. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface BannerProps {
   icon: LucideIcon;
@@ -24,6 +28,8 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const styles = useStyles();
+  const isActionInline = useFontScale() <= MAX_INLINE_FONT_SCALE;
+  const actionButton = action && <TextButton {...action} />;
   return (
     <Row gap="md" style={styles.banner}>
       <Icon icon={icon} color={iconColor} />
@@ -34,8 +40,9 @@ export function Banner({
             {description}
           </Text>
         )}
+        {!isActionInline && actionButton}
       </Column>
-      {action && <TextButton {...action} />}
+      {isActionInline && actionButton}
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createStyles, durationsMs, radius, spacing, useColors } from '../theme';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { UnmountListener } from './UnmountListener';
 
 const MAX_DIALOG_WIDTH = 400;
 
@@ -49,11 +50,15 @@ export function Dialog({
       statusBarTranslucent
       onBackButtonPress={onCancel}
       onBackdropPress={onCancel}
-      onModalHide={onHidden}
       style={styles.modal}
     >
+      <UnmountListener onUnmount={onHidden} />
       <View style={styles.dialog} onAccessibilityEscape={onCancel}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
           <Column gap="sm">
             <Text role="heading" variant="title">
               {title}
@@ -82,5 +87,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.background,
   },
+  // Yoga stretches a parent to its maximum height if a child can grow.
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.xxl, padding: spacing.xxl },
 }));

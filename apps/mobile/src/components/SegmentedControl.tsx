@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '../theme';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
 
 const MIN_SEGMENT_WIDTH = 64;
 
@@ -28,7 +29,7 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   // Segments wrap onto further lines when large text no longer fits on one.
-  const flexBasis = MIN_SEGMENT_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_SEGMENT_WIDTH * useFontScale();
   return (
     <Row role="radiogroup" aria-label={label} gap="xs" align="stretch" wrap>
       {options.map((option) => {

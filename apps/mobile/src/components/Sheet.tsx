@@ -1,4 +1,5 @@
 import {
+  type ComponentRef,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -6,9 +7,9 @@ import {
   useImperativeHandle,
   useRef,
   useState,
-  type ComponentRef,
 } from 'react';
-import { Keyboard, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,13 +17,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, durationsMs, radius, sizes, spacing } from '../theme';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { UnmountListener } from './UnmountListener';
 
 const HANDLE_WIDTH = 36;
 const HANDLE_AREA_HEIGHT = spacing.xs + 2 * spacing.sm;
 
 export interface SheetHandle {
   open(): void;
-  /** Resolves once the sheet is gone. iOS cannot present another modal before then. */
+  /** Resolves once the sheet is gone, so that another modal can be presented. */
   close(): Promise<void>;
 }
 
@@ -51,41 +53,31 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const durationMs = useReducedMotion() ? 0 : durationsMs.transition;
   const bottomSheetRef = useRef<ComponentRef<typeof BottomSheet>>(null);
-  const resolveCloseRef = useRef<() => void>(null);
+  const dismissalRef = useRef(Promise.resolve());
+  const resolveDismissalRef = useRef<() => void>(null);
   const [isOpen, setIsOpen] = useState(false);
-  const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(0);
-  const maxHeight = useWindowDimensions().height - insets.top - spacing.section;
-  const naturalHeight = HANDLE_AREA_HEIGHT + headerHeight + contentHeight + footerHeight;
-  const height = Math.min(Math.ceil(naturalHeight), maxHeight);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const availableHeight = useWindowDimensions().height - insets.top - keyboardHeight;
+  const maxHeight = availableHeight - spacing.section - HANDLE_AREA_HEIGHT;
 
   // The library animates to `height` only inside open(), so call it again after each measurement.
   useEffect(() => {
     if (isOpen) bottomSheetRef.current?.open();
-  }, [isOpen, height]);
+  }, [isOpen, contentHeight]);
 
   function openSheet(): void {
     Keyboard.dismiss();
+    dismissalRef.current = new Promise((resolve) => {
+      resolveDismissalRef.current = resolve;
+    });
     setIsOpen(true);
   }
 
   function closeSheet(): Promise<void> {
-    return new Promise((resolve) => {
-      resolveCloseRef.current = resolve;
-      setIsOpen(false);
-      bottomSheetRef.current?.close();
-    });
-  }
-
-  function handleDismiss(): void {
-    resolveCloseRef.current?.();
-  }
-
-  function handleClose(): void {
+    if (isOpen) bottomSheetRef.current?.close();
     setIsOpen(false);
-    // Only iOS dismisses a modal asynchronously and reports it through onDismiss.
-    if (Platform.OS !== 'ios') handleDismiss();
+    return dismissalRef.current;
   }
 
   useImperativeHandle(ref, () => ({ open: openSheet, close: closeSheet }));
@@ -93,12 +85,12 @@ export function Sheet({
   return (
     <BottomSheet
       ref={bottomSheetRef}
-      height={height}
+      height={HANDLE_AREA_HEIGHT + contentHeight}
       openDuration={durationMs}
       closeDuration={durationMs}
       draggable
       closeOnPressBack
-      onClose={handleClose}
+      onClose={() => setIsOpen(false)}
       customStyles={{
         wrapper: styles.backdrop,
         container: styles.sheet,
@@ -108,33 +100,33 @@ export function Sheet({
         'aria-label': title,
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
-        onDismiss: handleDismiss,
       }}
     >
-      <Row
-        gap="md"
-        justify="space-between"
-        style={styles.header}
-        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-      >
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {titleAction}
-      </Row>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        onAccessibilityEscape={closeSheet}
-        onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
-      >
-        <View style={padded && styles.paddedContent}>{children}</View>
-      </ScrollView>
+      <UnmountListener onUnmount={() => resolveDismissalRef.current?.()} />
       <View
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[Boolean(footer) && styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
+        style={[styles.content, { maxHeight }, !isOpen && styles.closing]}
+        onAccessibilityEscape={closeSheet}
+        onLayout={(event) => setContentHeight(Math.ceil(event.nativeEvent.layout.height))}
       >
-        {footer}
+        <Row gap="md" justify="space-between" style={styles.header}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {titleAction}
+        </Row>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={padded && styles.paddedContent}
+        >
+          {children}
+        </ScrollView>
+        <View
+          style={[Boolean(footer) && styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          {footer}
+        </View>
       </View>
     </BottomSheet>
   );
@@ -158,6 +150,12 @@ const useStyles = createStyles((colors) => ({
     borderRadius: 0,
     backgroundColor: colors.border,
   },
+  // Absolute, so that the sheet's animated height does not constrain the measurement.
+  content: { position: 'absolute', top: HANDLE_AREA_HEIGHT, left: 0, right: 0 },
+  // A second tap during the animation would repeat the action that closed the sheet.
+  closing: { pointerEvents: 'none' },
+  // Yoga stretches a parent to its maximum height if a child can grow.
+  scrollView: { flexGrow: 0 },
   header: { minHeight: sizes.control, paddingHorizontal: spacing.screenMargin },
   paddedContent: {
     gap: spacing.xl,

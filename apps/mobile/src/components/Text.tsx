@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { type ColorName, type TextVariant, textVariants, useColors } from '../theme';
+import { MAX_FONT_SCALE } from './useFontScale';
 
-export const MAX_FONT_SCALE = 2;
+/** Above this size a single word no longer fits a 320 pt screen. */
+const MAX_FONT_SIZE = 60;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,15 +21,11 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const colors = useColors();
+  const font = textVariants[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        styles.text,
-        textVariants[variant],
-        { color: colors[color], textAlign: align },
-        style,
-      ]}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / font.fontSize)}
+      style={[styles.text, font, { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
   );

@@ -5,6 +5,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { type ColorName, opacities, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
 
 interface TextButtonProps {
   label: string;
@@ -25,6 +26,7 @@ export function TextButton({
   accessibilityLabel = label,
 }: TextButtonProps): ReactElement {
   const labelColor = disabled ? 'textSecondary' : color;
+  const maxLineCount = useFontScale() > 1 ? 2 : 1;
   return (
     <Pressable
       role="button"
@@ -34,7 +36,7 @@ export function TextButton({
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <Text variant="bodyStrong" color={labelColor} numberOfLines={1}>
+      <Text variant="bodyStrong" color={labelColor} numberOfLines={maxLineCount}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size="sm" color={labelColor} />}

@@ -12,7 +12,7 @@ import {
 } from '../theme';
 import { Field, type FieldProps } from './Field';
 import { Row } from './Stack';
-import { MAX_FONT_SCALE } from './Text';
+import { MAX_FONT_SCALE } from './useFontScale';
 
 const BORDER_WIDTH = 1;
 const VERTICAL_PADDING = (sizes.control - textVariants.body.lineHeight) / 2 - BORDER_WIDTH;

@@ -35,3 +35,4 @@ export * from './TextField';
 export * from './Toast';
 export * from './ToggleRow';
 export * from './useAnnouncement';
+export * from './useFontScale';

@@ -17,22 +17,28 @@ function ConfirmationDialog({
   destructive = false,
   resolve,
 }: ConfirmationRequest): ReactElement {
-  const [answer, setAnswer] = useState<'confirmed' | 'cancelled' | null>(null);
+  const [isConfirmed, setIsConfirmed] = useState<boolean | null>(null);
   useEffect(() => Keyboard.dismiss(), []);
+
+  // The buttons and the backdrop still receive taps while the dialog fades out.
+  function setFirstAnswer(answer: boolean): void {
+    setIsConfirmed((previousAnswer) => previousAnswer ?? answer);
+  }
+
   return (
     <Dialog
-      visible={answer === null}
+      visible={isConfirmed === null}
       title={title}
       message={message}
-      onCancel={() => setAnswer(answer ?? 'cancelled')}
-      onHidden={() => resolve(answer === 'confirmed')}
+      onCancel={() => setFirstAnswer(false)}
+      onHidden={() => resolve(isConfirmed ?? false)}
     >
       <Button
         label={confirmLabel}
         variant={destructive ? 'danger' : 'primary'}
-        onPress={() => setAnswer('confirmed')}
+        onPress={() => setFirstAnswer(true)}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={() => setAnswer('cancelled')} />
+      <Button label={cancelLabel} variant="secondary" onPress={() => setFirstAnswer(false)} />
     </Dialog>
   );
 }

@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
+import { subYears } from 'date-fns/subYears';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
 
@@ -6,6 +7,9 @@ import { Column, Row, SelectField } from '../../components';
 import { formatDate, formatIsoDate } from '../../format/dates';
 import { getServices } from '../../services';
 import type { DateRange } from '../../store/periods';
+
+/** The server rejects a longer range. */
+const MAX_RANGE_YEARS = 10;
 
 interface DateRangeFieldsProps {
   range: DateRange;
@@ -57,6 +61,7 @@ function DateField({ label, date, onChange }: DateFieldProps): ReactElement {
         visible={isPickerVisible}
         mode="date"
         value={parseISO(date)}
+        minimumDate={subYears(today, MAX_RANGE_YEARS)}
         maximumDate={today}
         onConfirm={(pickedDate) => {
           setIsPickerVisible(false);

@@ -7,7 +7,7 @@ import { Toast } from '../../components';
 import { hideToast, useToastStore } from '../../store/toast';
 import { sizes, spacing } from '../../theme';
 
-const TOAST_TIMEOUT_MS = 4_000;
+export const TOAST_TIMEOUT_MS = 4_000;
 const ACTION_TOAST_TIMEOUT_MS = 7_000;
 /** Clears the tab bar, or a footer with one line of buttons. */
 const BOTTOM_OFFSET = sizes.control + spacing.xxxl + spacing.xs;
