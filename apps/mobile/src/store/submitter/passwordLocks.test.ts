@@ -46,13 +46,20 @@ test('a lock applies to one box only', async () => {
   expect(getLock('another-box').lockedUntilMs).toBe(0);
 });
 
-test('the correct password resets the count and is not stored', async () => {
+test('the correct password resets the count', async () => {
   await startWithPassword();
   await failAttempts(4);
 
   await verifyPassword(SLUG, 'lighthouse');
 
   expect(getLock().remainingAttempts).toBe(5);
+});
+
+test('neither the password nor the access token is persisted', async () => {
+  await startWithPassword();
+
+  await verifyPassword(SLUG, 'lighthouse');
+
   expect(await dumpStorage()).not.toMatch(/lighthouse|access-token/);
 });
 

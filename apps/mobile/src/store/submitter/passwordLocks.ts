@@ -7,7 +7,7 @@ import { createRecordStore } from './recordStore';
 const MAX_ATTEMPTS = 5;
 export const LOCK_DURATION_MS = minutesToMilliseconds(15);
 
-export interface PasswordLock {
+interface PasswordLock {
   remainingAttempts: number;
   /** A Unix time, in the past while the form is unlocked. */
   lockedUntilMs: number;

@@ -9,7 +9,7 @@ import {
 import { runAction } from '../../../test/testApp';
 import { signOut } from '../session';
 import { updateDraft } from './drafts';
-import { loadRecordStores, useRecordStoresStatus } from './recordStore';
+import { createRecordStore, loadRecordStores, useRecordStoresStatus } from './recordStore';
 import { generateReplyToken } from './replyToken';
 import { savedReplyStore, saveReply, summarizeThread } from './savedReplies';
 
@@ -22,7 +22,7 @@ async function getMaxValueBytes() {
   return MAX_BYTES_PER_CODE_UNIT * Math.max(...values.map((value) => value?.length ?? 0));
 }
 
-test('500 long saved replies all survive a restart, within the value limit', async () => {
+test('500 long saved replies persist across a restart, within the value limit', async () => {
   const { restartApp } = await startSubmitterApp();
   await Promise.all(Array.from({ length: 500 }, () => saveReply(generateReplyToken(), summary)));
 
@@ -32,7 +32,7 @@ test('500 long saved replies all survive a restart, within the value limit', asy
   expect(await getMaxValueBytes()).toBeLessThan(ANDROID_VALUE_LIMIT_BYTES);
 });
 
-test('a huge pasted draft stays within the value limit', async () => {
+test('an oversized pasted draft stays within the value limit', async () => {
   await startSubmitterApp();
 
   updateDraft(SLUG, 'Question', { body: 'a'.repeat(3_000_000) });
@@ -51,7 +51,16 @@ test('signing out keeps saved replies', async () => {
   expect(savedReplyStore.getRecord(REPLY_TOKEN)).toBeDefined();
 });
 
-test('a store refuses writes after a failed read', async () => {
+test('a store created after the load has its persisted records', async () => {
+  await AsyncStorage.setItem('unsaid.submitter.note.1', '{"version":1,"value":"Text"}');
+  await startSubmitterApp();
+
+  const store = createRecordStore<string>('note', 1);
+
+  expect(store.getRecord('1')).toBe('Text');
+});
+
+test('a store rejects writes after a failed read', async () => {
   await startSubmitterApp();
   jest.spyOn(AsyncStorage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
 

@@ -1,37 +1,42 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getServices } from '../../services';
 import { reportStorageError } from '../ownerStores';
 import type { LoadStatus } from '../refresh';
 
-interface StoredRecord<Value> {
+interface StoredRecord {
   version: number;
-  value: Value;
+  value: unknown;
 }
+
+/** The values of every record store, by storage key. */
+type Records = ReadonlyMap<string, unknown>;
 
 /** Writes change the state at once, and resolve to whether the change was also persisted. */
 interface RecordStore<Value> {
   useRecord(id: string): Value | undefined;
-  useRecords(): Value[];
+  useRecords(): readonly Value[];
   getRecord(id: string): Value | undefined;
   getRecords(): Value[];
   saveRecord(id: string, value: Value): Promise<boolean>;
   deleteRecord(id: string): Promise<boolean>;
 }
 
-/** Bounds a draft, in UTF-16 units, so that a huge paste cannot make its record unreadable. */
+/** Bounds a draft, in UTF-16 units, so that an oversized paste cannot make its record unreadable. */
 export const MAX_STORED_TEXT_LENGTH = 100_000;
 
-const loadCallbacks: (() => Promise<void>)[] = [];
+const KEY_PREFIX = 'unsaid.submitter.';
 
+const useRecordMap = create<Records>(() => new Map());
 export const useRecordStoresStatus = create<LoadStatus>(() => 'loading');
 
 /** Reads every record store from the device. Never rejects: see `useRecordStoresStatus`. */
 export async function loadRecordStores(): Promise<void> {
   useRecordStoresStatus.setState('loading');
   try {
-    await Promise.all(loadCallbacks.map((loadRecords) => loadRecords()));
+    useRecordMap.setState(await readRecords(), true);
     useRecordStoresStatus.setState('ready');
   } catch (error) {
     getServices().crashReporter.recordError(error);
@@ -44,43 +49,51 @@ export async function loadRecordStores(): Promise<void> {
  * key, so the number of records is not bounded by Android's 2 MB limit on a value.
  */
 export function createRecordStore<Value>(name: string, version: number): RecordStore<Value> {
-  const keyPrefix = `unsaid.submitter.${name}.`;
-  const useStore = create<ReadonlyMap<string, Value>>(() => new Map());
-  loadCallbacks.push(async () => useStore.setState(await readRecords<Value>(keyPrefix), true));
+  const keyPrefix = `${KEY_PREFIX}${name}.`;
 
-  function updateRecords(mutate: (records: Map<string, Value>) => void): void {
-    if (useRecordStoresStatus.getState() !== 'ready') {
-      throw new Error(`Record store "${name}" was written before loadRecordStores() succeeded.`);
-    }
-    const records = new Map(useStore.getState());
-    mutate(records);
-    useStore.setState(records, true);
+  function selectValue(records: Records, id: string): Value | undefined {
+    return records.get(keyPrefix + id) as Value | undefined;
+  }
+
+  function selectValues(records: Records): Value[] {
+    return [...records]
+      .filter(([key]) => key.startsWith(keyPrefix))
+      .map(([, value]) => value as Value);
   }
 
   return {
-    useRecord: (id) => useStore((records) => records.get(id)),
-    useRecords: () => [...useStore().values()],
-    getRecord: (id) => useStore.getState().get(id),
-    getRecords: () => [...useStore.getState().values()],
+    useRecord: (id) => useRecordMap((records) => selectValue(records, id)),
+    useRecords: () => useRecordMap(useShallow(selectValues)),
+    getRecord: (id) => selectValue(useRecordMap.getState(), id),
+    getRecords: () => selectValues(useRecordMap.getState()),
     saveRecord(id, value) {
-      updateRecords((records) => records.set(id, value));
-      const record: StoredRecord<Value> = { version, value };
+      updateRecords((records) => records.set(keyPrefix + id, value));
+      const record: StoredRecord = { version, value };
       return settleWrite(AsyncStorage.setItem(keyPrefix + id, JSON.stringify(record)));
     },
     deleteRecord(id) {
-      updateRecords((records) => records.delete(id));
+      updateRecords((records) => records.delete(keyPrefix + id));
       return settleWrite(AsyncStorage.removeItem(keyPrefix + id));
     },
   };
 }
 
-async function readRecords<Value>(keyPrefix: string): Promise<Map<string, Value>> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  const records = new Map<string, Value>();
+function updateRecords(mutate: (records: Map<string, unknown>) => void): void {
+  if (useRecordStoresStatus.getState() !== 'ready') {
+    throw new Error('A record was written before loadRecordStores() succeeded.');
+  }
+  const records = new Map(useRecordMap.getState());
+  mutate(records);
+  useRecordMap.setState(records, true);
+}
+
+async function readRecords(): Promise<Records> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const records = new Map<string, unknown>();
   for (const [key, json] of Object.entries(await AsyncStorage.getMany(keys))) {
     try {
-      const record: StoredRecord<Value> = JSON.parse(json ?? '');
-      records.set(key.slice(keyPrefix.length), record.value);
+      const record: StoredRecord = JSON.parse(json ?? '');
+      records.set(key, record.value);
     } catch (error) {
       // One corrupt record must not make the others unavailable.
       getServices().crashReporter.recordError(error);

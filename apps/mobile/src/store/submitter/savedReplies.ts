@@ -47,13 +47,11 @@ export function hasNewReply({ replyCount, seenReplyCount, isDeleted }: SavedRepl
 
 /** Returns those with a new reply first, then the most recently saved. */
 export function useSavedReplies(): SavedReply[] {
-  return savedReplyStore
-    .useRecords()
-    .sort(
-      (first, second) =>
-        Number(hasNewReply(second)) - Number(hasNewReply(first)) ||
-        Date.parse(second.savedAt) - Date.parse(first.savedAt),
-    );
+  return [...savedReplyStore.useRecords()].sort(
+    (first, second) =>
+      Number(hasNewReply(second)) - Number(hasNewReply(first)) ||
+      Date.parse(second.savedAt) - Date.parse(first.savedAt),
+  );
 }
 
 /** Resolves to whether the reply token was persisted. */

@@ -43,12 +43,19 @@ test('the reply token is persisted before the request is sent', async () => {
   expect(storageAtRequest).toContain(draft.replyToken);
 });
 
-test('a delivered draft becomes a saved reply, and the next draft gets a new token', async () => {
+test('a delivered draft becomes a saved reply', async () => {
   await startSubmitterApp();
 
   const { replyToken } = await sendDraft(box, writeDraft(), {});
 
   expect(savedReplyStore.getRecord(replyToken)).toMatchObject({ boxSlug: SLUG });
+});
+
+test('the draft after a delivery gets a new reply token', async () => {
+  await startSubmitterApp();
+
+  const { replyToken } = await sendDraft(box, writeDraft(), {});
+
   expect(writeDraft().replyToken).not.toBe(replyToken);
 });
 

@@ -44,7 +44,7 @@ export async function sendDraft(
     if (hasErrorCode(error, 'reply_token_conflict')) {
       return confirmDelivery(draft);
     }
-    if (isRefusal(error)) {
+    if (isClientError(error)) {
       await setDeliveryUnknown(draft.slug, draft.isDeliveryUnknown);
     }
     throw error;
@@ -120,7 +120,7 @@ async function setDeliveryUnknown(slug: string, isDeliveryUnknown: boolean): Pro
   }
 }
 
-function isRefusal(error: unknown): boolean {
+function isClientError(error: unknown): boolean {
   const { status } = toApiError(error);
   return status !== null && status < 500;
 }
