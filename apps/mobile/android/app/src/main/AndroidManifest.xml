@@ -18,15 +18,17 @@
     </intent>
   </queries>
 
+  <!-- The interface is in English, so its layout is not mirrored in a right-to-left locale. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
     android:dataExtractionRules="@xml/data_extraction_rules"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
+    android:supportsRtl="false"
     android:theme="@style/AppTheme"
-    android:usesCleartextTraffic="${usesCleartextTraffic}">
+    android:usesCleartextTraffic="${usesCleartextTraffic}"
+    tools:replace="android:allowBackup,android:supportsRtl">
 
     <activity
       android:name=".MainActivity"
