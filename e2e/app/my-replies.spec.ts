@@ -72,7 +72,7 @@ test('a follow-up reaches the owner’s thread', async ({ page }) => {
   expect(await listOwnerMessages()).toMatchObject([{ author: 'submitter', body: FOLLOW_UP_BODY }]);
 });
 
-test('a failed follow-up survives a restart and is sent once by Retry', async ({ page }) => {
+test('a failed follow-up persists across a restart and is sent once by Retry', async ({ page }) => {
   const { suggestion, listOwnerMessages } = await openNewThread(page);
   const unblockServer = await blockServer(page);
   await submitFollowUp(page, FOLLOW_UP_BODY);
@@ -86,7 +86,7 @@ test('a failed follow-up survives a restart and is sent once by Retry', async ({
   expect(await listOwnerMessages()).toMatchObject([{ body: FOLLOW_UP_BODY }]);
 });
 
-test('a follow-up draft survives a restart', async ({ page }) => {
+test('a follow-up draft persists across a restart', async ({ page }) => {
   const { suggestion } = await openNewThread(page);
   await getFollowUpField(page).fill(FOLLOW_UP_BODY);
 

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { AppleCredential, AppleSignIn } from '../services';
+import { radius, sizes } from '../theme';
 
 function AppleSignInButton({ onPress }: { onPress: () => void }): ReactElement {
   return (
     <AppleButton
       buttonStyle={AppleButton.Style.WHITE}
       buttonType={AppleButton.Type.CONTINUE}
-      cornerRadius={2}
+      cornerRadius={radius.control}
       style={styles.button}
       onPress={onPress}
     />
@@ -42,4 +43,4 @@ export function createAppleSignIn(): AppleSignIn | null {
   return appleAuth.isSupported ? { Button: AppleSignInButton, requestCredential } : null;
 }
 
-const styles = StyleSheet.create({ button: { width: '100%', height: 52 } });
+const styles = StyleSheet.create({ button: { width: '100%', height: sizes.control } });

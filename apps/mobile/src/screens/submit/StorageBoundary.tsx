@@ -4,7 +4,7 @@ import { AppBar, ErrorState, Screen, ScreenBody } from '../../components';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { loadRecordStores, useRecordStoresStatus } from '../../store/submitter/recordStore';
 
-/** Withholds a screen until the submitter's stores are read, so that it cannot overwrite them. */
+/** Renders `children` once the record stores are loaded, so that no screen overwrites a record. */
 export function StorageBoundary({ children }: { children: ReactElement }): ReactElement {
   const navigation = useRootNavigation();
   const status = useRecordStoresStatus();

@@ -80,7 +80,7 @@ test('the password field returns when the lock expires', async () => {
   expect(screen.getByLabelText('Password')).toBeOnTheScreen();
 });
 
-test('a failed storage read withholds the form until Retry succeeds', async () => {
+test('a failed storage read blocks the form until Retry succeeds', async () => {
   const { services, restartApp } = await startSubmitterApp();
   updateDraft(SLUG, 'Question', { body: 'An earlier draft' });
   jest.spyOn(AsyncStorage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));

@@ -1,6 +1,7 @@
 import { getErrorMessage } from '../../api/errorMessages';
 import { requestConfirmation } from '../../store/confirmation';
 import { discardDraft, type Draft } from '../../store/submitter/drafts';
+import { savedReplyStore } from '../../store/submitter/savedReplies';
 import { forgetThread, withdrawSuggestion } from '../../store/submitter/threads';
 import { showToast } from '../../store/toast';
 
@@ -20,8 +21,9 @@ export async function confirmDiscardDraft({ slug, isDeliveryUnknown }: Draft): P
 export async function confirmForgetThread(replyToken: string): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: 'Forget on this phone?',
-    message:
-      'Your suggestion stays in the box. Without a copy of the reply code, you can’t read replies or withdraw it.',
+    message: savedReplyStore.getRecord(replyToken)?.isDeleted
+      ? 'Your copy of what you wrote will be deleted from this phone.'
+      : 'Your suggestion stays in the box. Without a copy of the reply code, you can’t read replies or withdraw it.',
     confirmLabel: 'Forget',
     destructive: true,
   });

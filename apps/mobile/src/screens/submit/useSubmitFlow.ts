@@ -41,8 +41,8 @@ export function useSubmitFlow(options: SubmitFlowOptions): SubmitFlowState {
   const [accessToken, setAccessToken] = useState<string>();
   const [{ email, attemptId }, setVerification] = useState({ email: '', attemptId: '' });
 
-  // The owner can edit the box at any time, so a refusal may mean that `box` is stale.
-  async function handleRefusal(caughtError: unknown): Promise<void> {
+  // The owner can edit the box at any time, so an error may mean that `box` is stale.
+  async function handleRequestError(caughtError: unknown): Promise<void> {
     const error = toApiError(caughtError);
     switch (error.code) {
       case 'box_closed':
@@ -92,10 +92,10 @@ export function useSubmitFlow(options: SubmitFlowOptions): SubmitFlowState {
     box,
     step,
     email,
-    submitPassword: (password) => submitPassword(password).catch(handleRefusal),
-    submitEmail: (recipient) => submitEmail(recipient).catch(handleRefusal),
-    submitCode: (code) => submitCode(code).catch(handleRefusal),
-    submitDraft: (draft) => submitDraft(draft).catch(handleRefusal),
+    submitPassword: (password) => submitPassword(password).catch(handleRequestError),
+    submitEmail: (recipient) => submitEmail(recipient).catch(handleRequestError),
+    submitCode: (code) => submitCode(code).catch(handleRequestError),
+    submitDraft: (draft) => submitDraft(draft).catch(handleRequestError),
     changeEmail: () => setStep('email'),
   };
 }

@@ -14,7 +14,10 @@ interface CodeFieldProps {
   onChange: (code: string) => void;
 }
 
-/** One invisible input covers the cells, so that paste and autofill work as in any field. */
+/**
+ * One invisible input covers the cells, so that paste and autofill work as in any field.
+ * It has no `caretHidden`, because Android offers Paste only at a visible caret.
+ */
 export function CodeField({ code, error, onChange }: CodeFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -35,7 +38,6 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactEleme
           aria-label="6-digit code"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           inputMode="numeric"
           value={code}
           onBlur={() => setIsFocused(false)}

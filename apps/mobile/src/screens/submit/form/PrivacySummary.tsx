@@ -19,7 +19,7 @@ export function PrivacySummary({ box, isNamed }: PrivacySummaryProps): ReactElem
     <Card style={styles.card}>
       <SectionLabel label="Your privacy" note={box.whiteLabel ? undefined : 'Powered by Unsaid'} />
       <Column>
-        <IconList items={getPrivacyFacts(box, isNamed)} />
+        <IconList items={getPrivacyFacts(box.emailMode, isNamed)} />
         <Row>
           <TextButton
             label="How privacy works"

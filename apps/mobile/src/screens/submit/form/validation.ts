@@ -6,7 +6,7 @@ export const MAX_BODY_LENGTH = 2_000;
 const MAX_DISPLAY_NAME_LENGTH = 60;
 
 /** User-facing messages by field. */
-export interface FieldErrors {
+interface FieldErrors {
   body: string | null;
   displayName: string | null;
 }

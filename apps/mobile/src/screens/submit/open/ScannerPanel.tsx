@@ -23,9 +23,9 @@ import { Viewfinder } from './Viewfinder';
 const PANEL_HEIGHT = 296;
 const QR_ICON_SIZE = 72;
 
-type CameraProblem = 'denied' | 'failed';
+type CameraError = 'denied' | 'failed';
 
-const PROBLEM_TITLES: Record<CameraProblem, string> = {
+const ERROR_TITLES: Record<CameraError, string> = {
   denied: 'Camera access is off',
   failed: 'The camera didn’t start',
 };
@@ -39,21 +39,21 @@ interface ScannerPanelProps {
 export function ScannerPanel({ onScanBox, onUnavailable }: ScannerPanelProps): ReactElement {
   const colors = useColors();
   const isFocused = useIsFocused();
-  const [status, setStatus] = useState<'idle' | 'scanning' | CameraProblem>('idle');
+  const [status, setStatus] = useState<'idle' | 'scanning' | CameraError>('idle');
 
-  function reportProblem(problem: CameraProblem): void {
-    setStatus(problem);
+  function handleCameraError(error: CameraError): void {
+    setStatus(error);
     onUnavailable();
   }
 
   async function startScanning(): Promise<void> {
     Keyboard.dismiss();
     if (await getServices().qrScanner.requestPermission()) setStatus('scanning');
-    else reportProblem('denied');
+    else handleCameraError('denied');
   }
 
   if (status === 'denied' || status === 'failed') {
-    return <CameraUnavailable problem={status} onRetry={startScanning} />;
+    return <CameraUnavailable error={status} onRetry={startScanning} />;
   }
   if (status === 'scanning' && isFocused) {
     return (
@@ -62,7 +62,7 @@ export function ScannerPanel({ onScanBox, onUnavailable }: ScannerPanelProps): R
           setStatus('idle');
           onScanBox(params);
         }}
-        onError={() => reportProblem('failed')}
+        onError={() => handleCameraError('failed')}
         onStop={() => setStatus('idle')}
       />
     );
@@ -125,25 +125,25 @@ function ActiveScanner({ onScanBox, onError, onStop }: ActiveScannerProps): Reac
 }
 
 interface CameraUnavailableProps {
-  problem: CameraProblem;
+  error: CameraError;
   onRetry: () => void;
 }
 
-function CameraUnavailable({ problem, onRetry }: CameraUnavailableProps): ReactElement {
-  useAnnouncement(PROBLEM_TITLES[problem]);
+function CameraUnavailable({ error, onRetry }: CameraUnavailableProps): ReactElement {
+  useAnnouncement(ERROR_TITLES[error]);
   return (
     <Card style={styles.panel}>
       <Icon icon={CameraOff} size="xl" color="textSecondary" />
       <Column gap="xs">
         <Text variant="title" align="center">
-          {PROBLEM_TITLES[problem]}
+          {ERROR_TITLES[error]}
         </Text>
         <Text color="textSecondary" align="center">
           Type the code printed under the QR code instead.
         </Text>
       </Column>
       <Row gap="xxl" justify="center" wrap>
-        {problem === 'denied' && (
+        {error === 'denied' && (
           <TextButton label="Open settings" onPress={() => getServices().links.openAppSettings()} />
         )}
         <TextButton label="Try again" onPress={onRetry} />

@@ -6,6 +6,7 @@ test.each([
   ['a typed slug, only trimmed and lower-cased', ' Olive-OIL ', { kind: 'box', slug: 'olive-oil' }],
   ['a random slug', 'k7m2q9x4', { kind: 'box', slug: 'k7m2q9x4' }],
   ['a long slug with dates', 'town-hall-2027-01-09-q1', { kind: 'box' }],
+  ['a long slug with a digit inside a word', 'b2b-q1-2027-sales-feedback', { kind: 'box' }],
   [
     'a link within a message',
     `Tell us: ${SERVER_URL}/b/northwind?c=abc`,
@@ -31,6 +32,7 @@ test.each([
   ['a link to another host', 'https://menu.example/b/northwind'],
   ['a sign-in link', `${SERVER_URL}/sign-in#token=abc`],
   ['a reply token with a missing character', '7K2M9XQ4TB0HV6RD8WN3FJ5CZ'],
+  ['a truncated reply token with only two digits', 'KKZM9XQATBGHV6RDPWNEFJSCZ'],
 ])('rejects %s', (_description, text) => {
   expect(parseEntry(text, SERVER_URL)).toBeNull();
 });

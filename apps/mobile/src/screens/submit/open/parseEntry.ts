@@ -2,8 +2,8 @@ import { type AppLink, parseLink } from '../../../navigation/parseLink';
 import { parseReplyToken } from '../../../store/submitter/replyToken';
 
 const SLUG_PATTERN = /^[a-z0-9-]{3,40}$/;
-/** A random reply token has about six runs of digits. A slug that a person chose has fewer. */
-const MAX_CHOSEN_SLUG_DIGIT_RUNS = 2;
+/** A random reply token has about five digits followed by a letter. Words rarely have two. */
+const MAX_DIGIT_LETTER_PAIRS = 1;
 /** Text this long may be a reply token with a few characters missing. */
 const MIN_MISTYPED_TOKEN_LENGTH = 22;
 
@@ -12,14 +12,12 @@ export type Entry =
   /** `fallbackSlug` is set if the text is as plausibly a custom slug as a reply token. */
   | { kind: 'replyToken'; replyToken: string; fallbackSlug: string | null };
 
-/** A slug travels in a URL, so text that resembles a reply token is not treated as one. */
+/** A slug travels in a URL, so text that resembles a reply token is never used as a slug. */
 function parseSlug(text: string): string | null {
   const slug = text.trim().toLowerCase();
-  const digitRunCount = slug.match(/\d+/g)?.length ?? 0;
+  const digitLetterPairCount = slug.match(/\d[a-z]/g)?.length ?? 0;
   const resemblesReplyToken =
-    slug.length >= MIN_MISTYPED_TOKEN_LENGTH &&
-    digitRunCount > MAX_CHOSEN_SLUG_DIGIT_RUNS &&
-    /[a-z]\d+[a-z]/.test(slug);
+    slug.length >= MIN_MISTYPED_TOKEN_LENGTH && digitLetterPairCount > MAX_DIGIT_LETTER_PAIRS;
   return SLUG_PATTERN.test(slug) && !resemblesReplyToken ? slug : null;
 }
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { Badge, Column, Row, StatusLabel, type StatusLabelProps, Text } from '../../../components';
+import { UNREADABLE_BODY_TEXT } from '../../../format/suggestions';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import type { Draft } from '../../../store/submitter/drafts';
 import { hasNewReply, type SavedReply } from '../../../store/submitter/savedReplies';
 import { createStyles, spacing } from '../../../theme';
 import { RESOLUTION_STATUS_LABELS } from '../../conversation/resolutionStatuses';
-import { UNREADABLE_BODY_TEXT } from '../../../format/suggestions';
 import { formatThreadActivity } from './replyMessages';
 
 const DELETED_STATUS: StatusLabelProps = { label: 'Deleted', color: 'danger' };

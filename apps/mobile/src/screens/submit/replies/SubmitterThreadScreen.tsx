@@ -16,7 +16,6 @@ import {
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { savedReplyStore } from '../../../store/submitter/savedReplies';
-import { forgetThread } from '../../../store/submitter/threads';
 import { OfflineBanner } from '../../shared/OfflineBanner';
 import { confirmForgetThread, confirmWithdrawSuggestion } from '../confirmations';
 import { useOnThreadForgotten } from '../useOnThreadForgotten';
@@ -79,7 +78,7 @@ function DeletedThread({ replyToken }: { replyToken: string }): ReactElement {
         action={{
           label: 'Forget on this phone',
           variant: 'secondary',
-          onPress: () => forgetThread(replyToken),
+          onPress: () => confirmForgetThread(replyToken),
         }}
       />
     </ScreenBody>

@@ -4,16 +4,11 @@ import { formatRelativeDay } from '../../../format/dates';
 import { formatQuantity } from '../../../format/numbers';
 import type { ThreadSummary } from '../../../store/submitter/savedReplies';
 
-export function getLookupErrorMessage(error: ApiError): string {
-  return error.code === 'not_found'
-    ? 'No suggestion has that reply code. It may be mistyped, or the suggestion was deleted.'
-    : getErrorMessage(error);
-}
-
 /** `error` is null if the app exited before the attempt ended. */
 export function getFollowUpErrorMessage(error: ApiError | null): string {
   if (error === null) return 'Not sent.';
-  return `Not sent. ${error.code === 'network_error' ? 'Check your connection.' : getErrorMessage(error)}`;
+  const reason = error.code === 'network_error' ? 'Check your connection.' : getErrorMessage(error);
+  return `Not sent. ${reason}`;
 }
 
 /** Returns "Sent yesterday · 2 replies". */
