@@ -19,8 +19,7 @@ function renderFailingChild() {
 }
 
 // React logs each error that a boundary catches.
-beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
-afterEach(() => jest.mocked(console.error).mockRestore());
+jest.spyOn(console, 'error').mockImplementation();
 
 test('a render error is passed to onError', () => {
   const { onError } = renderFailingChild();
