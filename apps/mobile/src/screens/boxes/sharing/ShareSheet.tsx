@@ -5,9 +5,17 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactElement, type RefObject, useRef } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { Button, Icon, Row, Sheet, type SheetHandle, Text } from '../../../components';
+import {
+  Button,
+  Icon,
+  Row,
+  Sheet,
+  type SheetHandle,
+  Text,
+  useFontScale,
+} from '../../../components';
 import type { ShareTarget } from '../../../services';
 import { createStyles, opacities, radius, spacing } from '../../../theme';
 import { reportShareFailure } from '../../shared/reportShareFailure';
@@ -84,7 +92,7 @@ interface ShareOptionProps {
 
 function ShareOption({ icon, label, onPress }: ShareOptionProps): ReactElement {
   const styles = useStyles();
-  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_OPTION_WIDTH * useFontScale();
   return (
     <Pressable
       role="button"

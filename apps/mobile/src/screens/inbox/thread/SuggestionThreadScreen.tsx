@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { BoxIllustration } from '../../../brand/BoxIllustration';
-import { AppBar, EmptyState, Screen, ScreenBody } from '../../../components';
+import { AppBar, EmptyState, Screen, ScreenBody, useFontScale } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { sendReply } from '../../../store/replies';
 import { useThread } from '../../../store/thread';
@@ -25,7 +25,8 @@ export function SuggestionThreadScreen({
   const { suggestionId } = route.params;
   const thread = useThread(suggestionId);
   const { suggestion } = thread;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   return (
     <Screen>

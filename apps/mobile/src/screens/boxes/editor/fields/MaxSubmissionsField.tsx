@@ -1,8 +1,8 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { ErrorText, ListRow, TextField } from '../../../../components';
+import { ErrorText, ListRow, TextField, useFontScale } from '../../../../components';
 import { formatNumber } from '../../../../format/numbers';
 import { parseMaxSubmissions } from '../boxForm';
 import { ScrollTarget } from '../EditorLayout';
@@ -33,7 +33,7 @@ export function MaxSubmissionsField({
   submissionCount,
 }: MaxSubmissionsFieldProps): ReactElement {
   const styles = useEditorStyles();
-  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const isInline = useFontScale() <= MAX_INLINE_FONT_SCALE;
   const input = (
     <TextField
       hideLabel
