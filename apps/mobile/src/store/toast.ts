@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-interface ToastContent {
+export interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => void };
 }
