@@ -59,6 +59,15 @@ def test_a_suggestion_keeps_the_domain_only_in_domain_mode(
     assert (suggestion.verified, suggestion.verified_domain) == (True, expected_domain)
 
 
+@pytest.mark.parametrize(
+    "local_part", ["=?utf-8?q?maya?=", "=?utf-8?q?=0a?=", "maya%other.edu", "other.edu!maya"]
+)
+def test_an_address_that_mail_software_would_rewrite_is_refused(submitter, local_part):
+    response = submitter.request_email_code(f"{local_part}@example.edu")
+
+    assert get_error(response) == (422, "validation_failed")
+
+
 def test_a_box_without_the_gate_sends_no_mail(submitter, mailer, update_box):
     update_box(emailMode="off")
 

@@ -12,6 +12,9 @@ from pydantic_core import CoreSchema, core_schema
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 _UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
+# A MIME encoded word or a source route can deliver mail to another address than the one checked.
+_ADDRESS_REWRITE_SYNTAX = re.compile(r"=\?|[%!]")
+
 # The set that JavaScript's trim() removes, so that the app and the server agree on a length.
 _WHITESPACE = (
     "\t\n\v\f\r \xa0\u1680\u2000\u2001\u2002\u2003\u2004\u2005\u2006\u2007\u2008\u2009\u200a"
@@ -66,6 +69,8 @@ def normalize_email(email: str) -> str:
     except EmailNotValidError:
         # The library's message quotes parts of the input.
         raise ValueError("String should be a valid email address") from None
+    if _ADDRESS_REWRITE_SYNTAX.search(parsed.local_part):
+        raise ValueError("String should contain no encoded word or source route")
     return f"{parsed.local_part}@{parsed.ascii_domain}".lower()
 
 
