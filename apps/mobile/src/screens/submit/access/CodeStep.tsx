@@ -79,6 +79,9 @@ export function CodeStep({
           <ResendButton onResend={resendCode} />
           <TextButton label="Use another address" onPress={onChangeEmail} />
         </Column>
+        <Text variant="caption" color="textSecondary">
+          No email? Check your spam folder. After several codes, wait 10 minutes for the next.
+        </Text>
       </Column>
     </StepBody>
   );
