@@ -156,6 +156,11 @@ def headers(factory, owner):
     return factory.sign_in(owner)
 
 
+@pytest.fixture
+def box(factory, owner):
+    return factory.create_box(owner)
+
+
 @pytest.fixture(scope="session")
 def certificate_path(tmp_path_factory):
     path = tmp_path_factory.mktemp("tls") / "loopback.pem"

@@ -19,11 +19,6 @@ def owner(factory):
 
 
 @pytest.fixture
-def box(factory, owner):
-    return factory.create_box(owner)
-
-
-@pytest.fixture
 def create_suggestion(factory, box):
     return lambda age_days=0, **columns: factory.create_suggestion(
         box, created_at=NOW - timedelta(days=age_days), **columns

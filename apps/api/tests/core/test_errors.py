@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import select
 
 from tests.support.database import terminate_connections
 from tests.support.submitter import get_error
@@ -80,6 +81,15 @@ def test_unhandled_exception_does_not_reach_the_client(client, mailer, monkeypat
 
     assert get_error(response) == (500, "internal_error")
     assert "maya" not in response.text
+
+
+def test_connection_lost_after_the_last_query_does_not_fail_the_request(call_service, database):
+    async def read_then_lose_connection(context):
+        value = await context.session.scalar(select(1))
+        terminate_connections(database)
+        return value
+
+    assert call_service(read_then_lose_connection) == 1
 
 
 def test_lost_database_connection_fails_one_request(client, database):

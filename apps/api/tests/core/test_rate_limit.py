@@ -74,6 +74,19 @@ async def test_concurrent_requests_cannot_exceed_the_limit(limiter):
     assert results.count(None) == 3
 
 
+async def test_failed_and_refused_reservations_are_refunded(limiter):
+    async def reserve_request(should_fail):
+        async with limiter.reserve_request(LIMIT, "mail"):
+            await asyncio.sleep(0)
+            if should_fail:
+                raise ConnectionError
+
+    await asyncio.gather(*(reserve_request(True) for _ in range(5)), return_exceptions=True)
+
+    requests = (reserve_request(False) for _ in range(5))
+    assert (await asyncio.gather(*requests, return_exceptions=True)).count(None) == 3
+
+
 async def test_last_wrong_password_starts_the_lock(limiter):
     first, second, third = [await send_password(limiter, is_correct=False) for _ in range(3)]
 

@@ -45,11 +45,6 @@ def redis_client(redis_server):
 
 
 @pytest.fixture
-def box(factory, owner):
-    return factory.create_box(owner)
-
-
-@pytest.fixture
 def owner_socket(other_worker, factory, owner, box):
     auth = {"sessionToken": factory.create_session_token(owner)}
     with socketio.SimpleClient(reconnection=False, handle_sigint=False) as socket:

@@ -24,7 +24,7 @@ def test_every_missing_setting_is_listed_at_once(invoke_cli, production_environm
     result = invoke_cli("serve", **dict.fromkeys(production_environment))
 
     assert result.exit_code == 1
-    optional_names = {"SMTP_PORT", "SSL_CERT_FILE", "APPLE_URL"}
+    optional_names = {"SMTP_PORT", "SSL_CERT_FILE", "APPLE_URL", "EMAIL_CODE_RESPONSE_SECONDS"}
     assert list_reported_settings(result) == production_environment.keys() - optional_names
 
 

@@ -6,8 +6,3 @@ from unsaid.plans.models import Plan
 @pytest.fixture
 def owner(factory):
     return factory.create_owner(plan=Plan.PRO)
-
-
-@pytest.fixture
-def box(factory, owner):
-    return factory.create_box(owner)

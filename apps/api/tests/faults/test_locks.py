@@ -16,11 +16,6 @@ from unsaid.submissions.models import Suggestion
 
 
 @pytest.fixture
-def box(factory, owner):
-    return factory.create_box(owner)
-
-
-@pytest.fixture
 def short_lock_timeout(monkeypatch):
     monkeypatch.setattr("unsaid.core.database.LOCK_TIMEOUT_SECONDS", 0.05)
 

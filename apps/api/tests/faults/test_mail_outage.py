@@ -1,8 +1,9 @@
 """A production process whose SMTP server is down at first."""
 
+import socket
+
 import pytest
 
-from tests.support.servers import find_free_port
 from tests.support.smtp import create_tls_context, run_smtp_server
 from tests.support.submitter import get_error
 from unsaid.boxes.models import EmailMode
@@ -13,8 +14,16 @@ FAILED_REQUEST_COUNT = 6
 
 
 @pytest.fixture
-def smtp_port():
-    return find_free_port()
+def refusing_socket():
+    """Bound but not listening, so its port refuses connections and nothing else can take it."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket
+
+
+@pytest.fixture
+def smtp_port(refusing_socket):
+    return refusing_socket.getsockname()[1]
 
 
 @pytest.fixture
@@ -24,7 +33,7 @@ def production_environment(production_environment, smtp_port):
 
 @pytest.mark.parametrize("path", ["/auth/link", "/public/boxes/staff/email-codes"])
 def test_request_gets_a_clear_error_and_succeeds_once_smtp_is_back(
-    production_server, factory, owner, smtp_port, certificate_path, path
+    production_server, factory, owner, refusing_socket, smtp_port, certificate_path, path
 ):
     factory.create_box(owner, slug="staff", email_mode=EmailMode.ANY)
 
@@ -33,6 +42,7 @@ def test_request_gets_a_clear_error_and_succeeds_once_smtp_is_back(
         return production_server.client.post(path, json={"email": EMAIL}, headers=headers)
 
     errors = {get_error(request_mail()) for _ in range(FAILED_REQUEST_COUNT)}
+    refusing_socket.close()
     with run_smtp_server(smtp_port, tls_context=create_tls_context(certificate_path)) as server:
         request_mail().raise_for_status()
 

@@ -2,11 +2,6 @@ import pytest
 
 
 @pytest.fixture
-def box(factory, owner):
-    return factory.create_box(owner)
-
-
-@pytest.fixture
 def foreign_box(factory):
     return factory.create_box(factory.create_owner())
 

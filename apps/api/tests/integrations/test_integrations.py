@@ -23,11 +23,6 @@ def owner(factory):
 
 
 @pytest.fixture
-def box(factory, owner):
-    return factory.create_box(owner)
-
-
-@pytest.fixture
 def key_headers(factory, owner):
     return build_bearer_headers(factory.create_api_key(owner))
 

@@ -166,4 +166,5 @@ def test_submitting_adds_only_whole_hours_to_the_dump_and_the_owners_data(
     timestamps = find_timestamps(read_owner_data() + dump_database(database_url))
     new_timestamps = timestamps - earlier_timestamps
     assert new_timestamps
-    assert new_timestamps == {floor_to_hour(each, owner.time_zone) for each in new_timestamps}
+    for timestamp in new_timestamps:
+        assert timestamp == floor_to_hour(timestamp, owner.time_zone)

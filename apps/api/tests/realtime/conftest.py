@@ -12,11 +12,6 @@ def connect_socket(live_url):
 
 
 @pytest.fixture
-def box(factory, owner):
-    return factory.create_box(owner)
-
-
-@pytest.fixture
 def reply_token():
     return "0123456789ABCDEFGHJKMNPQRS"
 

@@ -9,12 +9,18 @@ from unsaid.boxes.models import Box
 from unsaid.submissions.models import Moderation, Suggestion
 
 
+def test_the_receipt_holds_the_random_id_of_the_row(submitter, database):
+    response = submitter.submit_suggestion()
+
+    suggestion_id = database.scalars(select(Suggestion.id)).one()
+    assert (response.status_code, response.json()) == (201, {"suggestionId": str(suggestion_id)})
+    assert suggestion_id.version == 4
+
+
 def test_a_suggestion_arrives_unread_and_visible(submitter, database):
-    response = submitter.submit_suggestion(category="Facilities")
+    submitter.submit_suggestion(category="Facilities")
 
     suggestion = database.scalars(select(Suggestion)).one()
-    assert (response.status_code, response.json()) == (201, {"suggestionId": str(suggestion.id)})
-    assert suggestion.id.version == 4
     assert (suggestion.read, suggestion.moderation) == (False, Moderation.VISIBLE)
     assert (suggestion.category, suggestion.verified) == ("Facilities", False)
 

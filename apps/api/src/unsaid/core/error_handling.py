@@ -7,6 +7,7 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from psycopg.errors import ForeignKeyViolation, UniqueViolation
+from pydantic import ValidationError
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -66,6 +67,13 @@ def to_api_error(exception: Exception) -> ApiError:
         case _:
             logger.error("Unhandled exception in a request", exc_info=exception)
             return ApiError(ErrorCode.INTERNAL_ERROR, "The server failed to handle the request.")
+
+
+def to_input_error(exception: Exception) -> ApiError:
+    """Like `to_api_error`, for pages and sockets, which validate the client's input themselves."""
+    if isinstance(exception, ValidationError):
+        return to_api_error(RequestValidationError(exception.errors()))
+    return to_api_error(exception)
 
 
 def get_field_errors(errors: Iterable[ErrorDetails]) -> dict[str, str]:

@@ -9,10 +9,9 @@ from unsaid.boxes.blocked_words import find_blocked_words
 from unsaid.boxes.models import Box
 from unsaid.core.clock import get_current_time
 from unsaid.core.context import Context
-from unsaid.core.errors import ApiError, ErrorCode
 from unsaid.inbox.schemas import SuggestionThread
 from unsaid.inbox.views import build_suggestion_view
-from unsaid.submissions.messages import add_message, list_messages
+from unsaid.submissions.messages import SuggestionNotFoundError, add_message, list_messages
 from unsaid.submissions.models import MessageAuthor, Moderation, Suggestion
 from unsaid.submissions.schemas import Message, MessageCreate
 
@@ -63,5 +62,5 @@ async def _get_owned_suggestion(
     )
     row = result.one_or_none()
     if row is None:
-        raise ApiError(ErrorCode.NOT_FOUND, "The suggestion does not exist.")
+        raise SuggestionNotFoundError
     return row

@@ -3,10 +3,8 @@
 import math
 from dataclasses import dataclass
 
-from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 
-from unsaid.core.error_handling import get_field_errors, to_api_error
 from unsaid.core.errors import ApiError, ErrorCode
 from unsaid.pages.formatting import format_count
 from unsaid.submissions.schemas import (
@@ -64,14 +62,6 @@ _NOTICES = {
         "This conversation is full", "You can still read replies, or send a new suggestion."
     ),
 }
-
-
-def to_page_error(exception: Exception) -> ApiError:
-    """Like `to_api_error`, but the pages build request schemas themselves from form fields."""
-    if isinstance(exception, ValidationError):
-        fields = get_field_errors(exception.errors())
-        return ApiError(ErrorCode.VALIDATION_FAILED, "The form is invalid.", fields=fields)
-    return to_api_error(exception)
 
 
 def get_notice(error: ApiError) -> Notice:

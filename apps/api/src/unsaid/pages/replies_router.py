@@ -8,13 +8,12 @@ from pydantic import BaseModel
 
 from unsaid.core.context import Context
 from unsaid.core.dependencies import IpAddress, RequestContext
-from unsaid.core.error_handling import to_api_error
+from unsaid.core.error_handling import to_api_error, to_input_error
 from unsaid.core.errors import ApiError, ErrorCode
 from unsaid.pages.refusals import (
     FOLLOW_UP_VALIDATION_MESSAGES,
     Notice,
     get_field_messages,
-    to_page_error,
 )
 from unsaid.pages.rendering import render_page
 from unsaid.submissions import threads
@@ -83,7 +82,7 @@ async def _send_follow_up(context: Context, form: ThreadForm, ip_address: str) -
         await threads.send_follow_up(context, form.reply_token, message, ip_address)
     except Exception as exception:
         await context.session.rollback()
-        return to_page_error(exception)
+        return to_input_error(exception)
     form.body = ""
     return None
 

@@ -14,8 +14,8 @@ from unsaid.boxes.models import EmailMode
 from unsaid.boxes.public import get_active_box
 from unsaid.boxes.schemas import PublicBox
 from unsaid.core.context import Context
+from unsaid.core.error_handling import to_input_error
 from unsaid.core.errors import ApiError, ErrorCode
-from unsaid.pages.refusals import to_page_error
 from unsaid.submissions.reply_tokens import generate_reply_token
 from unsaid.submissions.schemas import SuggestionCreate
 from unsaid.submissions.service import submit_suggestion
@@ -97,7 +97,7 @@ async def process_form(
         return await _run_action(context, box, form, client), None
     except Exception as exception:
         await context.session.rollback()
-        error = to_page_error(exception)
+        error = to_input_error(exception)
         return _STEPS_BY_ERROR_CODE.get(error.code) or _STEPS_BY_REFUSED_ACTION[form.action], error
 
 

@@ -5,7 +5,6 @@ from typing import Annotated, Any
 from uuid import UUID
 
 import socketio
-from pydantic import ValidationError
 from starlette.requests import HTTPConnection
 
 from unsaid.accounts.models import Owner
@@ -13,7 +12,7 @@ from unsaid.auth.sessions import authenticate_session, filter_active_session_ids
 from unsaid.boxes.ownership import get_owned_box
 from unsaid.core.context import Runtime
 from unsaid.core.dependencies import get_ip_address
-from unsaid.core.error_handling import to_api_error
+from unsaid.core.error_handling import to_input_error
 from unsaid.core.errors import ErrorCode
 from unsaid.core.schemas import Schema, Text
 from unsaid.realtime.publisher import (
@@ -63,7 +62,9 @@ class SocketHandlers:
             async with self._runtime.open_context() as context:
                 session = await authenticate_session(context, session_token)
         except Exception as exception:
-            raise socketio.exceptions.ConnectionRefusedError(_to_error_code(exception)) from None
+            raise socketio.exceptions.ConnectionRefusedError(
+                to_input_error(exception).code
+            ) from None
         self._owner_sockets[socket_id] = _OwnerSocket(session.id, session.owner)
         await self._server.enter_room(socket_id, format_session_room(session.id))
 
@@ -79,7 +80,7 @@ class SocketHandlers:
             async with self._runtime.open_context() as context:
                 await get_owned_box(context.session, owner_socket.owner, box_id)
         except Exception as exception:
-            return {"ok": False, "code": _to_error_code(exception)}
+            return {"ok": False, "code": to_input_error(exception).code}
         return await self._enter_rooms(socket_id, format_box_room(box_id))
 
     async def join_thread(self, socket_id: str, payload: object = None) -> _Acknowledgement:
@@ -91,7 +92,7 @@ class SocketHandlers:
             async with self._runtime.open_context() as context:
                 thread = await authenticate_thread(context, reply_token, ip_address)
         except Exception as exception:
-            return {"ok": False, "code": _to_error_code(exception)}
+            return {"ok": False, "code": to_input_error(exception).code}
         return await self._enter_rooms(
             socket_id,
             format_thread_room(thread.suggestion.id),
@@ -112,9 +113,3 @@ class SocketHandlers:
             for room in rooms:
                 await self._server.enter_room(socket_id, room)
         return {"ok": True}
-
-
-def _to_error_code(exception: Exception) -> ErrorCode:
-    if isinstance(exception, ValidationError):
-        return ErrorCode.VALIDATION_FAILED
-    return to_api_error(exception).code

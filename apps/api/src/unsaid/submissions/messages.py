@@ -15,6 +15,11 @@ from unsaid.submissions.models import Message, MessageAuthor, Suggestion
 MAX_MESSAGES_PER_AUTHOR = 100
 
 
+class SuggestionNotFoundError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, "The suggestion does not exist.")
+
+
 async def list_messages(
     session: AsyncSession, cipher: BoxCipher, suggestion_id: UUID
 ) -> list[schemas.Message]:
@@ -39,8 +44,8 @@ async def add_message(
     await _lock_suggestion(session, suggestion_id)
     if original := await session.get(Message, content.id):
         message = _decrypt_message(cipher, original)
-        is_same_sender = original.suggestion_id == suggestion_id and original.author is author
-        if not is_same_sender or message.body != content.body:
+        is_same_author = original.suggestion_id == suggestion_id and original.author is author
+        if not is_same_author or message.body != content.body:
             raise ApiError(ErrorCode.CONFLICT, "id belongs to a different message.")
         return message, False
 
@@ -62,7 +67,7 @@ async def _lock_suggestion(session: AsyncSession, suggestion_id: UUID) -> None:
         Suggestion, suggestion_id, with_for_update=True, populate_existing=True
     )
     if suggestion is None:
-        raise ApiError(ErrorCode.NOT_FOUND, "The suggestion does not exist.")
+        raise SuggestionNotFoundError
 
 
 async def _check_message_limit(
