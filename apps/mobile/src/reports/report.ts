@@ -87,7 +87,8 @@ function renderCategoryGroup(
 function describeOmissions({ suggestions, omittedCount }: Report): string {
   const privacyNote = 'Optional names and exact times are left out of this report.';
   if (suggestions.length === 0 || omittedCount === 0) return privacyNote;
-  return `${privacyNote} It lists the newest ${formatNumber(suggestions.length)} that are neither hidden nor flagged. The figures also count the other ${formatNumber(omittedCount)}.`;
+  const totalCount = formatNumber(suggestions.length + omittedCount);
+  return `${privacyNote} The figures count all ${totalCount} suggestions. The list has the newest ${formatNumber(suggestions.length)}, without hidden or flagged ones.`;
 }
 
 /** Returns the HTML of the PDF report: a summary page, then the suggestions by category. */

@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import { formatNumber } from '../../format/numbers';
 import { shareTemporaryFile } from '../../reports/shareFile';
-import { useBox } from '../../store/boxes';
+import { useBox, useBoxes } from '../../store/boxes';
 import { createReportPdf, downloadCsv } from '../../store/exports';
 import { getDateRange, type Period } from '../../store/periods';
 import { spacing } from '../../theme';
@@ -60,6 +60,7 @@ export function ExportSheet({ ref, initialBoxId, initialPeriod }: ExportSheetPro
   const [includeSuggestions, setIncludeSuggestions] = useState(true);
   const [byteCount, setByteCount] = useState(0);
   const boxLabel = useBoxMenuLabel(boxId);
+  const hasSeveralBoxes = useBoxes().boxes.length > 1;
   const boxSheetRef = useRef<SheetHandle>(null);
 
   const exportAction = useAsyncAction(async () => {
@@ -98,11 +99,13 @@ export function ExportSheet({ ref, initialBoxId, initialPeriod }: ExportSheetPro
           onChange={setFormat}
         />
       </Field>
-      <View>
-        <SelectField label="Box" value={boxLabel} onPress={() => boxSheetRef.current?.open()} />
-        {/* iOS presents a second modal only from inside the first. */}
-        <BoxMenuSheet ref={boxSheetRef} boxId={boxId} onChange={setSelectedBoxId} />
-      </View>
+      {hasSeveralBoxes && (
+        <View>
+          <SelectField label="Box" value={boxLabel} onPress={() => boxSheetRef.current?.open()} />
+          {/* iOS presents a second modal only from inside the first. */}
+          <BoxMenuSheet ref={boxSheetRef} boxId={boxId} onChange={setSelectedBoxId} />
+        </View>
+      )}
       <PeriodField
         label="Dates"
         presets={['last7Days', 'last30Days', 'last90Days', 'last365Days']}

@@ -39,7 +39,7 @@ export function PreferenceRows({ account }: { account: Account }): ReactElement 
       <ToggleRow
         icon={Bug}
         title="Crash reports"
-        description="Never include what anyone wrote"
+        description="They never include what anyone wrote"
         value={crashReportsEnabled}
         onChange={(isOn) => updatePreferences({ crashReportsEnabled: isOn })}
       />

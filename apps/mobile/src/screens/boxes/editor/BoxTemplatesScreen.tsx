@@ -24,7 +24,7 @@ export function BoxTemplatesScreen({ navigation }: StackScreenProps<'BoxTemplate
       <AppBar title="New box" onClose={navigation.goBack} />
       <ScreenBody
         footer={
-          <Footer>
+          <Footer divider>
             <Button
               variant="secondary"
               label="Write my own question"

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip, Row, TextButton } from '../../../components';
@@ -29,7 +29,13 @@ export function FilterBar(): ReactElement {
 
   return (
     <View style={styles.bar}>
-      <ChipScrollView>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
+      >
         {QUICK_FILTER_NAMES.map((name) => (
           <Chip
             key={name}
@@ -40,21 +46,19 @@ export function FilterBar(): ReactElement {
             }
           />
         ))}
-      </ChipScrollView>
+      </ScrollView>
       {selectedName === undefined && (
-        <Row gap="md" justify="space-between" style={styles.activeFilters}>
-          <ChipScrollView>
-            {listActiveFilters(filters).map(({ name, label }) => (
-              <Chip
-                key={name}
-                label={label}
-                accessibilityLabel={`${label} filter`}
-                selected
-                trailingIcon={X}
-                onPress={() => setInboxFilters(removeFilter(filters, name))}
-              />
-            ))}
-          </ChipScrollView>
+        <Row wrap style={styles.chips}>
+          {listActiveFilters(filters).map(({ name, label }) => (
+            <Chip
+              key={name}
+              label={label}
+              accessibilityLabel={`${label} filter`}
+              selected
+              trailingIcon={X}
+              onPress={() => setInboxFilters(removeFilter(filters, name))}
+            />
+          ))}
           <TextButton label="Clear filters" onPress={() => setInboxFilters(DEFAULT_FILTERS)} />
         </Row>
       )}
@@ -62,25 +66,9 @@ export function FilterBar(): ReactElement {
   );
 }
 
-function ChipScrollView({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const useStyles = createStyles((colors) => ({
   bar: { paddingBottom: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.divider },
   // With the default `flexGrow` of 1, Yoga can stretch the bar to the available height.
   scrollView: { flexGrow: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.screenMargin },
-  activeFilters: { paddingRight: spacing.screenMargin },
+  chips: { columnGap: spacing.sm, paddingHorizontal: spacing.screenMargin },
 }));

@@ -70,7 +70,7 @@ function EmptyResult({ shareableBoxId }: { shareableBoxId: string | undefined })
         action={
           isFiltered
             ? {
-                label: 'Remove the filters',
+                label: 'Clear all filters',
                 variant: 'secondary',
                 onPress: () => setInboxFilters(DEFAULT_FILTERS),
               }

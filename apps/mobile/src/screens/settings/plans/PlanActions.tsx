@@ -44,7 +44,7 @@ export function PlanActions({ account, selectedLimits }: PlanActionsProps): Reac
     if (isDowngrade(account, plan) && !(await confirmDowngrade(account, selectedLimits))) return;
     const result = await purchasePlan(plan);
     const messages = {
-      purchased: `You are now on ${PLAN_NAMES[plan]}.`,
+      purchased: `You are now on ${PLAN_NAMES[plan]}`,
       cancelled: 'Purchase cancelled. Your plan is unchanged.',
       requested: 'Send that email, and we will take it from there.',
     };
