@@ -4,6 +4,7 @@ import { getAccount } from '../../src/api/generated';
 import { ListRow } from '../../src/components';
 import { useAsyncAction } from '../../src/screens/shared/useAsyncAction';
 import { signInWithToken } from '../../src/store/session';
+import { showToast } from '../../src/store/toast';
 import { createSignInToken, fetchFixtures } from '../devApi';
 import { emitLink } from '../devServices';
 import { useDevQuery } from '../useDevQuery';
@@ -16,6 +17,7 @@ export function LoginsPanel({ closePanel }: PanelProps): ReactElement {
     await signInWithToken(await createSignInToken(email));
     const { data: account } = await getAccount();
     if (account.usage.boxCount > 0) emitLink('unsaid://inbox');
+    else showToast({ message: `Signed in as ${email}.` });
     await closePanel();
   });
   if (!fixtures) return <PanelPlaceholder hasFailed={hasFailed} />;

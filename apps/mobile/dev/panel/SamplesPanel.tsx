@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { getErrorMessage } from '../../src/api/errorMessages';
 import { ListRow, SectionLabel } from '../../src/components';
 import { copyText } from '../../src/screens/shared/copyText';
+import { importThread } from '../../src/store/submitter/threads';
+import { showToast } from '../../src/store/toast';
 import { fetchFixtures } from '../devApi';
 import { emitLink } from '../devServices';
 import { useDevQuery } from '../useDevQuery';
@@ -19,9 +22,9 @@ export function SamplesPanel({ closePanel }: PanelProps): ReactElement {
   }
 
   async function openReplies(replyToken: string): Promise<void> {
-    copyText(replyToken, 'Reply code copied. Paste it here.');
     await closePanel();
     emitLink('unsaid://replies');
+    await importThread(replyToken).catch((error) => showToast({ message: getErrorMessage(error) }));
   }
 
   return (

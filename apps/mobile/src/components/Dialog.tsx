@@ -53,7 +53,7 @@ export function Dialog({
       style={styles.modal}
     >
       <UnmountListener onUnmount={onHidden} />
-      <View style={styles.dialog} onAccessibilityEscape={onCancel}>
+      <View collapsable={false} style={styles.dialog} onAccessibilityEscape={onCancel}>
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.scrollView}

@@ -31,7 +31,7 @@ export function SegmentedControl<Value>({
   // Segments wrap onto further lines when large text no longer fits on one.
   const flexBasis = MIN_SEGMENT_WIDTH * useFontScale();
   return (
-    <Row role="radiogroup" aria-label={label} gap="xs" align="stretch" wrap>
+    <Row collapsable={false} role="radiogroup" aria-label={label} gap="xs" align="stretch" wrap>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -1,8 +1,10 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
   type ComponentRef,
   type ReactElement,
   type ReactNode,
   type Ref,
+  use,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -51,6 +53,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
   const durationMs = useReducedMotion() ? 0 : durationsMs.transition;
   const bottomSheetRef = useRef<ComponentRef<typeof BottomSheet>>(null);
   const dismissalRef = useRef(Promise.resolve());
@@ -80,6 +83,9 @@ export function Sheet({
     return dismissalRef.current;
   }
 
+  // A link can open another screen at any time, and a native modal would stay above it.
+  useEffect(() => navigation?.addListener('blur', closeSheet));
+
   useImperativeHandle(ref, () => ({ open: openSheet, close: closeSheet }));
 
   return (
@@ -104,6 +110,7 @@ export function Sheet({
     >
       <UnmountListener onUnmount={() => resolveDismissalRef.current?.()} />
       <View
+        collapsable={false}
         style={[styles.content, { maxHeight }, !isOpen && styles.closing]}
         onAccessibilityEscape={closeSheet}
         onLayout={(event) => setContentHeight(Math.ceil(event.nativeEvent.layout.height))}

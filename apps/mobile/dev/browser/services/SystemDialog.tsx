@@ -25,11 +25,17 @@ export function SystemDialog({ title, onClose, children }: SystemDialogProps): R
 
 /** Resolves when the dialog is closed. */
 export async function showSystemMessage(title: string, message: string): Promise<void> {
+  const url = /https?:\/\/\S+/.exec(message)?.[0];
   const root = createRoot(document.createElement('div'));
   await new Promise<void>((resolve) => {
     root.render(
       <SystemDialog title={title} onClose={resolve}>
         <p>{message}</p>
+        {url && (
+          <button type="button" onClick={() => window.open(url, '_blank', 'noopener')}>
+            Open the link in a browser
+          </button>
+        )}
         <form method="dialog">
           <button type="submit">Done</button>
         </form>

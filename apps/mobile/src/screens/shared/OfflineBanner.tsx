@@ -24,7 +24,7 @@ export function OfflineBanner({ description }: OfflineBannerProps): ReactElement
   const pendingWriteCount = usePendingWriteCount();
   if (!isOffline) return null;
   return (
-    <Row role="status" aria-live="polite" gap="sm" style={styles.banner}>
+    <Row accessible role="status" aria-live="polite" gap="sm" style={styles.banner}>
       <Row gap="sm">
         <Icon icon={WifiOff} size="sm" color="warning" />
         <Text variant="captionStrong">Offline</Text>

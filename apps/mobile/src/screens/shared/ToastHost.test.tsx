@@ -1,12 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { showToast, type ToastContent } from '../../store/toast';
+import { showToast } from '../../store/toast';
 import { TOAST_TIMEOUT_MS, ToastHost } from './ToastHost';
 
 jest.useFakeTimers();
 
-function renderToast(toast: ToastContent) {
+function renderToast(toast: Parameters<typeof showToast>[0]) {
   showToast(toast);
   render(<ToastHost />);
 }

@@ -29,7 +29,7 @@ export function StepBody({
   const headerFill = { backgroundColor: boxPalette.background };
   const isLongQuestion = countCharacters(box.question) > MAX_LARGE_QUESTION_LENGTH;
   return (
-    <ScreenBody padded={false} footer={<Footer>{actions}</Footer>}>
+    <ScreenBody padded={false} footer={<Footer divider>{actions}</Footer>}>
       {/* Fills the gap that iOS overscroll opens between the app bar and the header. */}
       <View style={[headerFill, { height, marginTop: -height }]} />
       <ThemeProvider palette={boxPalette}>

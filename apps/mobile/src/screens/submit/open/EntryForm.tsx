@@ -5,6 +5,7 @@ import { hasErrorCode } from '../../../api/errors';
 import { Button, Column } from '../../../components';
 import { type RootNavigation, useRootNavigation } from '../../../navigation/useRootNavigation';
 import { getServices } from '../../../services';
+import { parseReplyToken } from '../../../store/submitter/replyToken';
 import { importThread } from '../../../store/submitter/threads';
 import { PasteField } from '../../shared/PasteField';
 import { useLookupField } from '../useLookupField';
@@ -44,7 +45,7 @@ export function EntryForm({ inputRef }: { inputRef: Ref<TextInput> }): ReactElem
         placeholder="Type or paste it"
         {...fieldProps}
       />
-      <Button label="Open box" {...buttonProps} />
+      <Button label={parseReplyToken(fieldProps.value) ? 'Open conversation' : 'Open box'} {...buttonProps} />
     </Column>
   );
 }
