@@ -36,7 +36,7 @@ test('a typed reply token opens its thread', async ({ page }) => {
     suggestion.replyToken.toLowerCase().replace(/.{5}/g, '$&-'),
   );
 
-  await getButton(page, 'Open box').click();
+  await getButton(page, 'Open conversation').click();
 
   await expect(getText(page, suggestion.body)).toBeVisible();
 });

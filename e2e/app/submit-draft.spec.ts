@@ -19,7 +19,7 @@ import { expect, test } from '../support/test';
 
 const SUBMISSIONS_PER_CONNECTION = 5;
 
-test.describe('the draft survives', () => {
+test.describe('the draft is kept after', () => {
   test('being offline', async ({ page, context }) => {
     const { owner } = await openNewBox(page);
     await getBodyField(page).fill(SUGGESTION_BODY);

@@ -17,7 +17,7 @@ export function LoginsPanel({ closePanel }: PanelProps): ReactElement {
     await signInWithToken(await createSignInToken(email));
     const { data: account } = await getAccount();
     if (account.usage.boxCount > 0) emitLink('unsaid://inbox');
-    else showToast({ message: `Signed in as ${email}.` });
+    else showToast({ message: `Signed in as ${email}` });
     await closePanel();
   });
   if (!fixtures) return <PanelPlaceholder hasFailed={hasFailed} />;

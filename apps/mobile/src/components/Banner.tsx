@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { type ColorName, createStyles, spacing } from '../theme';
 import { Icon } from './Icon';
@@ -8,8 +9,8 @@ import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { useFontScale } from './useFontScale';
 
-/** Above this scale the action would leave too little width for the text beside it. */
-const MAX_INLINE_FONT_SCALE = 1.3;
+/** In a narrower window the action would leave too little width for the text beside it. */
+const MIN_INLINE_WINDOW_WIDTH = 360;
 
 interface BannerProps {
   icon: LucideIcon;
@@ -28,7 +29,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const styles = useStyles();
-  const isActionInline = useFontScale() <= MAX_INLINE_FONT_SCALE;
+  const isActionInline = useWindowDimensions().width >= MIN_INLINE_WINDOW_WIDTH * useFontScale();
   const actionButton = action && <TextButton {...action} />;
   return (
     <Row gap="md" style={styles.banner}>

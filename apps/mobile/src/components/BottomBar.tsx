@@ -16,7 +16,13 @@ export function BottomBar(
 ): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  return <View collapsable={false} style={[styles.bar, { paddingBottom: insets.bottom }]} {...viewProps} />;
+  return (
+    <View
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      {...viewProps}
+    />
+  );
 }
 
 interface BottomBarItemProps extends Pick<

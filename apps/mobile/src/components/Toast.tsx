@@ -31,6 +31,9 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.lg,
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
+    // The light palette's fill equals the brand background.
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.card,
     backgroundColor: colors.text,
   },

@@ -27,9 +27,16 @@ export const browserFiles: Files = {
   },
 };
 
+/** A browser applies `@page` margins only in print. The poster has none. */
+const SCREEN_MARGINS = `<style media="screen">
+  body { max-width: 174mm; margin: 18mm auto; }
+  .suggestions { margin-top: 18mm; }
+</style>`;
+
 /** A page cannot write a PDF, so the result is the HTML, which the browser can print. */
 export const browserPdfRenderer: PdfRenderer = {
   async renderPdf({ fileName, html }) {
-    return createFile(html, fileName.replace(/\.pdf$/, '.html'), 'text/html');
+    const content = fileName.startsWith('poster') ? html : html + SCREEN_MARGINS;
+    return createFile(content, fileName.replace(/\.pdf$/, '.html'), 'text/html');
   },
 };

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BoxIllustration } from '../../brand/BoxIllustration';
@@ -25,7 +25,6 @@ import { getServices } from '../../services';
 import { formatReplyToken } from '../../store/submitter/replyToken';
 import type { Delivery } from '../../store/submitter/submission';
 import { brandPalette } from '../../theme';
-import { copyText } from '../shared/copyText';
 import { confirmForgetThread } from './confirmations';
 import { useOnThreadForgotten } from './useOnThreadForgotten';
 
@@ -112,16 +111,24 @@ function ReplyCodeCard({ replyToken, isSaved }: Delivery): ReactElement {
 
 function ReplyCodeActions({ replyToken }: { replyToken: string }): ReactElement {
   const navigation = useRootNavigation();
+  const [isCopied, setIsCopied] = useState(false);
   useOnThreadForgotten(replyToken, navigation.popToTop);
+
+  // The button confirms the copy, because a toast would cover this footer.
+  function copyReplyToken(): void {
+    getServices().clipboard.writeText(formatReplyToken(replyToken));
+    setIsCopied(true);
+  }
+
   return (
-    <Footer>
+    <Footer divider>
       <Row gap="md">
         <Button
           fill
-          label="Copy code"
+          label={isCopied ? 'Copied' : 'Copy code'}
           variant="secondary"
-          icon={Copy}
-          onPress={() => copyText(formatReplyToken(replyToken), 'Reply code copied.')}
+          icon={isCopied ? Check : Copy}
+          onPress={copyReplyToken}
         />
         <Button fill label="Done" onPress={navigation.popToTop} />
       </Row>

@@ -1,3 +1,4 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
@@ -5,6 +6,7 @@ import type { ApiError } from '../../api/errors';
 import { BoxIllustration } from '../../brand/BoxIllustration';
 import {
   AppBar,
+  Banner,
   type ButtonProps,
   Card,
   EmptyState,
@@ -37,6 +39,9 @@ export function UnavailableBoxView({
   return (
     <Screen>
       <AppBar divider onClose={navigation.goBack} />
+      {draft && !draft.isDeliveryUnknown && (
+        <Banner icon={PencilLine} title="Your text was not sent" description="It is saved below." />
+      )}
       <ScreenBody>
         <UnavailableReason {...reasonProps} />
         {draft && <DraftCard draft={draft} />}
@@ -91,7 +96,7 @@ function DraftCard({ draft }: { draft: Draft }): ReactElement {
       <SectionLabel label="Your draft" note="Kept on this phone" />
       <Text selectable>{draft.body}</Text>
       <Row gap="xl" wrap>
-        <TextButton label="Copy text" onPress={() => copyText(draft.body, 'Draft copied.')} />
+        <TextButton label="Copy text" onPress={() => copyText(draft.body, 'Draft copied')} />
         <TextButton label="Discard draft" onPress={() => confirmDiscardDraft(draft)} />
       </Row>
     </Card>

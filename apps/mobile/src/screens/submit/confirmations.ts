@@ -29,7 +29,7 @@ export async function confirmForgetThread(replyToken: string): Promise<void> {
   });
   if (isConfirmed) {
     forgetThread(replyToken);
-    showToast({ message: 'Forgotten on this phone.' });
+    showToast({ message: 'Forgotten on this phone' });
   }
 }
 
@@ -44,7 +44,7 @@ export async function confirmWithdrawSuggestion(replyToken: string): Promise<voi
   if (!isConfirmed) return;
   try {
     await withdrawSuggestion(replyToken);
-    showToast({ message: 'Your suggestion was withdrawn.' });
+    showToast({ message: 'Suggestion withdrawn' });
   } catch (error) {
     showToast({ message: `It wasn’t withdrawn. ${getErrorMessage(error)}` });
   }

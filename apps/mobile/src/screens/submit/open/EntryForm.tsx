@@ -45,7 +45,10 @@ export function EntryForm({ inputRef }: { inputRef: Ref<TextInput> }): ReactElem
         placeholder="Type or paste it"
         {...fieldProps}
       />
-      <Button label={parseReplyToken(fieldProps.value) ? 'Open conversation' : 'Open box'} {...buttonProps} />
+      <Button
+        label={parseReplyToken(fieldProps.value) ? 'Open conversation' : 'Open box'}
+        {...buttonProps}
+      />
     </Column>
   );
 }
