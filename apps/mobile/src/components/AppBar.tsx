@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, spacing } from '../theme';
+import { createStyles, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -70,7 +70,7 @@ const useStyles = createStyles((colors) => ({
   },
   large: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  heading: { marginRight: spacing.xs },
+  heading: { minHeight: sizes.touchTarget, marginRight: spacing.xs },
   navigationButton: { marginLeft: -spacing.lg },
   iconButtons: { marginLeft: spacing.xs, marginRight: -spacing.md },
 }));

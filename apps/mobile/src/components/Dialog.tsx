@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { createStyles, durationsMs, radius, spacing, useColors } from '../theme';
+import { createStyles, durationsMs, radius, spacing } from '../theme';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { UnmountListener } from './UnmountListener';
@@ -31,7 +31,6 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const frame = useSafeAreaFrame();
   return (
     <Modal
@@ -41,7 +40,9 @@ export function Dialog({
       animationOut="fadeOut"
       animationInTiming={durationsMs.fade}
       animationOutTiming={durationsMs.fade}
-      backdropColor={colors.backdrop}
+      customBackdrop={
+        <Pressable accessible={false} tabIndex={-1} onPress={onCancel} style={styles.backdrop} />
+      }
       backdropOpacity={1}
       backdropTransitionInTiming={durationsMs.fade}
       backdropTransitionOutTiming={durationsMs.fade}
@@ -49,7 +50,6 @@ export function Dialog({
       deviceWidth={frame.width}
       statusBarTranslucent
       onBackButtonPress={onCancel}
-      onBackdropPress={onCancel}
       style={styles.modal}
     >
       <UnmountListener onUnmount={onHidden} />
@@ -73,6 +73,7 @@ export function Dialog({
 }
 
 const useStyles = createStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   modal: {
     alignItems: 'center',
     marginHorizontal: spacing.screenMargin,

@@ -16,6 +16,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, fraction, color = 'tint' }: ProgressBarProps): ReactElement {
   const colors = useColors();
   const percentage = Math.round(Math.min(fraction, 1) * 100);
+  const minWidth = fraction > 0 ? BAR_HEIGHT : 0;
   return (
     <View
       accessible
@@ -27,7 +28,12 @@ export function ProgressBar({ label, fraction, color = 'tint' }: ProgressBarProp
       style={{ backgroundColor: colors.divider }}
     >
       <View
-        style={{ width: `${percentage}%`, height: BAR_HEIGHT, backgroundColor: colors[color] }}
+        style={{
+          width: `${percentage}%`,
+          minWidth,
+          height: BAR_HEIGHT,
+          backgroundColor: colors[color],
+        }}
       />
     </View>
   );

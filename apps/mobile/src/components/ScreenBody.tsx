@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -27,7 +28,9 @@ export function ScreenBody({
 }: ScreenBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = footer ? spacing.lg : spacing.xl + insets.bottom;
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const paddingBottom = footer ? spacing.lg : spacing.xl + bottomInset;
   return (
     <>
       <KeyboardAwareScrollView
