@@ -10,12 +10,6 @@ import { isOffline, subscribeToReconnect } from './connectivity';
 import { createPersistedOwnerStore } from './ownerStores';
 import { reportRejectedWrite } from './unsentText';
 
-/**
- * A write that gets `internal_error` this many times is rejected, so that it cannot block the
- * queue. An outage gives other codes, which are retried without a limit.
- */
-export const MAX_INTERNAL_ERROR_COUNT = 10;
-
 export type WriteOutcome = 'saved' | 'queued';
 
 interface OutcomeListener {
@@ -32,7 +26,6 @@ const outcomeListeners = new Map<Write, OutcomeListener>();
 let activeAttempt: Promise<void> | null = null;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let retryCount = 0;
-let internalErrorCount = 0;
 
 export function usePendingWriteCount(): number {
   return useWriteQueueStore((state) => state.writes.length);
@@ -80,7 +73,7 @@ export function startWriteQueue(): Unsubscribe {
     cancelRetry();
     resolveListenersAsQueued();
     activeAttempt = null;
-    resetFailureCounts();
+    retryCount = 0;
   };
 }
 
@@ -104,14 +97,11 @@ async function attemptWrite(write: Write): Promise<void> {
     // The session ended during the request. The write remains in its owner's persisted queue.
     return;
   }
-  if (error?.code === 'internal_error') {
-    internalErrorCount += 1;
-  }
-  if (error && isRetryable(error) && internalErrorCount < MAX_INTERNAL_ERROR_COUNT) {
+  if (error && isRetryable(error)) {
     scheduleRetry(error);
   } else {
     reportOutcome(write, error);
-    resetFailureCounts();
+    retryCount = 0;
     useWriteQueueStore.setState(({ writes }) => ({ writes: writes.slice(1) }));
   }
   activeAttempt = null;
@@ -128,11 +118,6 @@ function reportOutcome(write: Write, error: ApiError | null): void {
     reportRejectedWrite(write, error);
   }
   outcomeListeners.delete(write);
-}
-
-function resetFailureCounts(): void {
-  retryCount = 0;
-  internalErrorCount = 0;
 }
 
 function scheduleRetry({ retryAfterSeconds }: ApiError): void {
