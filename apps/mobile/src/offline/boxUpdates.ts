@@ -114,6 +114,16 @@ function applyBoxChanges(box: OwnerBox, changes: BoxChanges, account: Account | 
   };
 }
 
+/** The server reports an expiry only at the next refresh, which never comes while offline. */
+export function markExpiredBoxes(data: OwnerData): OwnerData {
+  const boxes = data.boxes.map<OwnerBox>((box) =>
+    getEffectiveState(box, data.account) === 'expired'
+      ? { ...box, effectiveState: 'expired' }
+      : box,
+  );
+  return { ...data, boxes };
+}
+
 function getEffectiveState(box: OwnerBox, account: Account | null): EffectiveState {
   if (box.status === 'draft') {
     return 'draft';

@@ -212,3 +212,11 @@ describe('logos', () => {
     expect(result.current.boxes[0]?.logoUrl).toBeNull();
   });
 });
+
+test('a cached active box is expired once its expiresAt has passed', async () => {
+  const box = buildBox({ effectiveState: 'active', expiresAt: '2020-01-31T17:00:00Z' });
+
+  const { result } = await renderBoxes({ boxes: [box] });
+
+  expect(result.current.boxes).toMatchObject([{ effectiveState: 'expired' }]);
+});

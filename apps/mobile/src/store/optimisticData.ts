@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { applyWrite } from '../offline/applyWrite';
+import { markExpiredBoxes } from '../offline/boxUpdates';
 import type { OwnerData } from '../offline/ownerData';
 import type { Write } from '../offline/writes';
 import type { Unsubscribe } from '../services';
@@ -14,7 +15,7 @@ export function getOptimisticData(): OwnerData {
   const cache = useCacheStore.getState();
   const { writes } = useWriteQueueStore.getState();
   if (memo?.cache !== cache || memo.writes !== writes) {
-    memo = { cache, writes, data: writes.reduce(applyWrite, cache) };
+    memo = { cache, writes, data: writes.reduce(applyWrite, markExpiredBoxes(cache)) };
   }
   return memo.data;
 }

@@ -26,7 +26,14 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <OfflineBanner />
       <AppBar large title="Settings" />
-      {account ? <SettingsRows account={account} /> : <AccountLoader />}
+      {account ? (
+        <SettingsRows account={account} />
+      ) : (
+        <>
+          <AccountLoader />
+          <ListRow icon={LogOut} title="Sign out" divider={false} onPress={confirmSignOut} />
+        </>
+      )}
     </Screen>
   );
 }
