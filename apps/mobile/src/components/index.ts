@@ -22,6 +22,7 @@ export * from './RefreshControl';
 export * from './Screen';
 export * from './ScreenBody';
 export * from './SectionLabel';
+export * from './SecureTextField';
 export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';

@@ -1,9 +1,7 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactElement, useState } from 'react';
 
 import type { PublicBox } from '../../../api/generated';
-import { Button, IconButton, TextField } from '../../../components';
+import { Button, SecureTextField } from '../../../components';
 import { useAsyncAction } from '../../shared/useAsyncAction';
 import { StepBody } from '../layout/StepBody';
 import { getAttemptErrorMessage } from './accessMessages';
@@ -22,7 +20,6 @@ export function PasswordStep({
   onSubmit,
 }: PasswordStepProps): ReactElement {
   const [password, setPassword] = useState('');
-  const [isVisible, setIsVisible] = useState(false);
   const isEmpty = password.trim() === '';
   const { run, isBusy, error, clearError } = useAsyncAction(async () => {
     if (!isEmpty) await onSubmit(password);
@@ -36,27 +33,14 @@ export function PasswordStep({
       <StepHeading box={box} step="password" title="Enter the password">
         Everyone uses the same one for this box, so it doesn’t say who you are.
       </StepHeading>
-      <TextField
+      <SecureTextField
         label="Password"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
         autoFocus
         returnKeyType="go"
         submitBehavior="submit"
-        secureTextEntry={!isVisible}
         value={password}
         hint="Ask whoever shared this box."
         error={error && getAttemptErrorMessage(error, remainingAttempts)}
-        trailing={
-          <IconButton
-            icon={isVisible ? EyeOff : Eye}
-            size="md"
-            color="textSecondary"
-            label={isVisible ? 'Hide password' : 'Show password'}
-            onPress={() => setIsVisible(!isVisible)}
-          />
-        }
         onChangeText={(text) => {
           setPassword(text);
           clearError();

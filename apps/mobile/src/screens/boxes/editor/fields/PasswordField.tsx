@@ -1,8 +1,8 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipGroup, TextButton, TextField, ToggleRow } from '../../../../components';
+import { Chip, ChipGroup, SecureTextField, ToggleRow } from '../../../../components';
 import { BOX_LIMITS } from '../../boxValidation';
 import { ScrollTarget } from '../EditorLayout';
 import type { FormProps } from '../useBoxEditor';
@@ -19,7 +19,6 @@ export function PasswordField({
   hasSavedPassword,
 }: PasswordFieldProps): ReactElement {
   const styles = useEditorStyles();
-  const [isRevealed, setIsRevealed] = useState(false);
   const isEnabled = password !== null;
   const initialPassword = hasSavedPassword ? undefined : '';
   return (
@@ -39,25 +38,15 @@ export function PasswordField({
               <Chip label="Change password" onPress={() => onChange({ password: '' })} />
             </ChipGroup>
           ) : (
-            <TextField
+            <SecureTextField
               autoFocus
               hideLabel
               label="Box password"
-              autoCapitalize="none"
-              autoComplete="off"
-              autoCorrect={false}
               placeholder={`At least ${BOX_LIMITS.minPasswordLength} characters`}
               returnKeyType="done"
-              secureTextEntry={!isRevealed}
               hint="Note it down to pass on. It can’t be shown again."
               value={password}
               error={errors.password}
-              trailing={
-                <TextButton
-                  label={isRevealed ? 'Hide' : 'Show'}
-                  onPress={() => setIsRevealed(!isRevealed)}
-                />
-              }
               onChangeText={(text) => onChange({ password: text })}
             />
           )}
