@@ -40,12 +40,15 @@ async def run_seed(runtime: Runtime) -> None:
 
 def main(
     reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
+    serve: Annotated[bool, typer.Option(help="Serve after preparing the database.")] = True,
 ) -> None:
     configure_logging()
     environment = DevEnvironment()
     app = create_dev_app(environment)
     prepare_database(environment.database_url, reset=reset)
     asyncio.run(run_seed(app.state.runtime))
+    if not serve:
+        return
 
     typer.echo(f"API:     {environment.api_url}\nPreview: {environment.preview_urls[0]}")
     uvicorn.run(app, host=environment.api_host, port=environment.api_port, **UVICORN_OPTIONS)

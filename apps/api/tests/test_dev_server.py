@@ -1,9 +1,10 @@
 import socket
+from unittest.mock import patch
 
 import pytest
 from fastapi.testclient import TestClient
 
-from dev.__main__ import prepare_database
+from dev.__main__ import main, prepare_database
 from dev.app import create_dev_app
 from dev.config import DevEnvironment
 
@@ -60,3 +61,13 @@ def test_unreachable_database_gives_one_line_that_names_the_fix():
     [message] = str(raised.value).splitlines()
     assert "Start PostgreSQL, or set DATABASE_URL" in message
     assert "hunter2" not in message
+
+
+def test_no_serve_option_seeds_the_database_and_prints_nothing(database_url, monkeypatch, capsys):
+    monkeypatch.setenv("DATABASE_URL", database_url)
+
+    with patch("dev.__main__.configure_logging"), patch("dev.__main__.seed_database") as seed:
+        main(serve=False)
+
+    seed.assert_awaited_once()
+    assert capsys.readouterr().out == ""
