@@ -110,10 +110,29 @@ test('leaving with unsent text requires a confirmation', async ({ page }) => {
   await getField(page, 'Your suggestion').fill(BODY);
   const dismissal = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
 
-  await page.getByRole('link', { name: 'Check for replies' }).click();
+  await page.evaluate(() => location.assign('/replies'));
   await dismissal;
 
   await expect(getField(page, 'Your suggestion')).toHaveValue(BODY);
+});
+
+test('the password can be shown', async ({ page }) => {
+  await page.goto((await createBox(await createOwner(), { password: 'lighthouse' })).url);
+
+  await getButton(page, 'Show password').click();
+
+  await expect(page.getByLabel('Password')).toHaveAttribute('type', 'text');
+});
+
+test('the withdrawal confirmation scrolls into view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.goto((await createBox(await createOwner())).url);
+  await submitSuggestion(page);
+  await openThread(page, await getReplyCode(page));
+
+  await page.getByText('Withdraw this suggestion').click();
+
+  await expect(getButton(page, 'Withdraw and delete')).toBeInViewport();
 });
 
 test('the copy button puts the reply code on the clipboard', async ({ page }) => {

@@ -52,7 +52,7 @@ def get_wrong_code(mailer):
 def test_wrong_password_shows_the_remaining_attempts(open_new_box):
     page = open_new_box(password=PASSWORD).submit_form("verify_password", password="incorrect")
 
-    assert "That password is not right. 4 tries left." in page.text
+    assert "That password isn’t right. 4 tries left." in page.text
     assert "incorrect" not in page.response.text
 
 
@@ -197,3 +197,9 @@ def test_resent_code_form_needs_no_new_code(code_page, mailer):
     page = code_page.submit_form("verify_code", code=get_last_code(mailer))
 
     assert "It’s in the box." in page.submit_form("submit", body=BODY).text
+
+
+def test_form_says_that_a_listed_domain_is_saved(code_page, mailer):
+    page = code_page.submit_form("verify_code", code=get_last_code(mailer))
+
+    assert "Only its domain is saved." in page.text

@@ -29,9 +29,10 @@ def test_every_page_has_the_privacy_headers(pages):
         assert "unsafe" not in headers["Content-Security-Policy"]
 
 
-def test_every_page_links_to_replies_and_nowhere_else(pages):
+def test_every_page_links_to_replies_and_at_most_to_its_box(pages, box):
     for page in pages:
-        assert {link["href"] for link in page.find_elements("a")} == {"/replies"}
+        urls = {link["href"] for link in page.find_elements("a")}
+        assert urls - {f"/b/{box.slug}"} == {"/replies"}
 
 
 def test_every_form_uses_post(pages):

@@ -22,6 +22,14 @@ def test_reply_code_from_the_page_works_in_the_app(client, box, get_thread):
     assert (thread["body"], thread["category"]) == (BODY, "Tools")
 
 
+def test_reply_code_page_opens_replies_in_a_new_tab_and_links_to_the_box(client, box):
+    page = open_box_page(client, box).submit_form("submit", body=BODY)
+
+    targets = {link["href"]: link.get("target") for link in page.find_elements("a")}
+
+    assert targets == {"/replies": "_blank", f"/b/{box.slug}": None}
+
+
 def test_2000_characters_with_line_breaks_are_accepted(client, box, get_thread):
     form_page = open_box_page(client, box)
 

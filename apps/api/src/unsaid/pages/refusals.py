@@ -75,11 +75,11 @@ def get_field_messages(error: ApiError, validation_messages: dict[str, str]) -> 
     """Map form field names to messages. The result is empty if `error` concerns no field."""
     match error.code, error.remaining_attempts:
         case ErrorCode.WRONG_PASSWORD, int(count):
-            return {"password": f"That password is not right. {_format_attempts(count)}"}
+            return {"password": f"That password isn’t right. {_format_attempts(count)}"}
         case ErrorCode.WRONG_EMAIL_CODE, 0:
-            return {"code": "That code is not right, and no tries are left. Send a new code."}
+            return {"code": "That code isn’t right, and no tries are left. Send a new code."}
         case ErrorCode.WRONG_EMAIL_CODE, int(count):
-            return {"code": f"That code is not right. {_format_attempts(count)}"}
+            return {"code": f"That code isn’t right. {_format_attempts(count)}"}
         case ErrorCode.EMAIL_CODE_EXPIRED, _:
             return {"code": "That code no longer works. Send a new code."}
         case ErrorCode.DOMAIN_NOT_ALLOWED, _:

@@ -59,6 +59,20 @@ function enhanceCopyButton(button) {
   });
 }
 
+function enhanceRevealButton(button) {
+  const input = document.getElementById(button.dataset.revealTarget);
+  button.hidden = false;
+  button.addEventListener('click', () => {
+    input.type = input.type === 'password' ? 'text' : 'password';
+    button.textContent = input.type === 'password' ? 'Show password' : 'Hide password';
+  });
+}
+
+// On a small phone, the content opens below the viewport.
+function enhanceDisclosure(details) {
+  details.addEventListener('toggle', () => details.scrollIntoView({ block: 'nearest' }));
+}
+
 function startCountdown(timer) {
   const endTime = Date.now() + Number(timer.dataset.countdownSeconds) * 1000;
 
@@ -82,5 +96,7 @@ window.addEventListener('beforeunload', confirmUnsentText);
 document.querySelectorAll('[data-max-length]').forEach(enhanceTextArea);
 document.querySelectorAll('[data-digit-count]').forEach(enhanceCodeInput);
 document.querySelectorAll('[data-copy-source]').forEach(enhanceCopyButton);
+document.querySelectorAll('[data-reveal-target]').forEach(enhanceRevealButton);
+document.querySelectorAll('details').forEach(enhanceDisclosure);
 document.querySelectorAll('[data-countdown-seconds]').forEach(startCountdown);
 document.querySelectorAll('[data-app-link]').forEach(enhanceAppLink);

@@ -19,5 +19,6 @@
   <p class="caption">Enter it at {{ public_url.partition("://")[2] }}/replies{{ " or in the Unsaid app" if show_product_name }}.</p>
   {% block actions %}
     {{ render_copy_button("reply-code", "Copy code", "button button-primary") }}
+    <a class="text-button" href="/b/{{ box.slug }}">I’ve saved my code</a>
   {% endblock %}
 {% endblock %}

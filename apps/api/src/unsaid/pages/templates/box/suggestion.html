@@ -37,7 +37,9 @@
     {% else %}
       {{ render_fact("user-x", "No name, IP address or device ID is kept.") }}
     {% endif %}
-    {% if box.email_mode != "off" %}
+    {% if box.email_mode == "domains" %}
+      {{ render_fact("at-sign", "The owner never sees your email address. Only its domain is saved.") }}
+    {% elif box.email_mode == "any" %}
       {{ render_fact("at-sign", "The owner never sees your email address.") }}
     {% endif %}
     {{ render_fact("lock", "It is encrypted in transit and at rest.") }}

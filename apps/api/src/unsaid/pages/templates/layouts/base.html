@@ -14,7 +14,8 @@
 </head>
 <body class="{% block body_class %}{% endblock %}">
   <nav class="page-nav top-bar">
-    {% block nav_link %}<a class="text-button" href="/replies">Check for replies</a>{% endblock %}
+    {# A new tab, because Back cannot restore a page that holds a reply code or a passed gate. #}
+    {% block nav_link %}<a class="text-button" href="/replies" target="_blank">Check for replies</a>{% endblock %}
   </nav>
   {% block body required %}{% endblock %}
 </body>

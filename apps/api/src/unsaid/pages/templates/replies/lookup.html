@@ -4,7 +4,7 @@
 {% from "macros/illustrations.html" import render_open_box %}
 
 {% block title %}Check for replies{% endblock %}
-{% block nav_link %}<a class="text-button" href="/replies" aria-current="page">My replies</a>{% endblock %}
+{% block nav_link %}<a class="text-button" href="/replies" aria-current="page">Check for replies</a>{% endblock %}
 
 {% block hero %}
   {{ render_open_box("desktop-only") }}
