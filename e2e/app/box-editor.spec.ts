@@ -104,7 +104,7 @@ test.describe('a new box', () => {
 
   test('the first error is scrolled into view and nothing is sent', async ({ page }) => {
     await getField(page, 'Question').fill('Why');
-    await getField(page, 'Custom link').fill('no spaces');
+    await getField(page, 'Custom link').fill('no/slashes');
 
     await getButton(page, 'Publish').click();
 

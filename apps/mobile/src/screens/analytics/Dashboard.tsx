@@ -9,6 +9,7 @@ import {
 } from '../../charts/statistics';
 import { EmptyState, Row, StatCard } from '../../components';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useHasFeature } from '../../store/account';
 import type { AnalyticsQuery } from '../../store/analytics';
 import { UpgradeCard } from '../shared/UpgradeCard';
 import { CategoryChart } from './charts/CategoryChart';
@@ -29,6 +30,7 @@ interface DashboardProps {
 
 export function Dashboard({ analytics, query }: DashboardProps): ReactElement {
   const navigation = useRootNavigation();
+  const hasAdvancedAnalytics = useHasFeature('advanced_analytics');
   const { counts, advanced } = analytics;
   const hasSuggestions = counts.total > 0;
   return (
@@ -62,7 +64,7 @@ export function Dashboard({ analytics, query }: DashboardProps): ReactElement {
           )}
         </>
       )}
-      {!advanced && (
+      {!hasAdvancedAnalytics && (
         <UpgradeCard
           plan="pro"
           reason="analytics"

@@ -22,6 +22,12 @@ test.each([
   expect(describeInsight(buildInsight({ kind })).filters).toEqual(expected);
 });
 
+test('a category that fell to zero opens its suggestions of any date', () => {
+  const insight = buildInsight({ kind: 'category_falling', count: 0 });
+
+  expect(describeInsight(insight).filters).toStrictEqual({ category: 'Tools', date: undefined });
+});
+
 test('a rising category is compared with the previous period', () => {
   const insight = buildInsight({ kind: 'category_rising', previousCount: 2 });
 

@@ -36,7 +36,8 @@ export function describeInsight(insight: Insight): InsightDescription {
         icon: TrendingDown,
         title: `“${category}” is falling`,
         caption: `${quantity}, down from ${previousCount}`,
-        filters: { category },
+        // With a count of 0, the period's date filter would select nothing.
+        filters: count > 0 ? { category } : { category, date: undefined },
       };
     case 'top_category':
       return {

@@ -77,7 +77,7 @@ export function ChannelLinksScreen({
         ))}
         <Text variant="caption" color="textSecondary" style={styles.section}>
           Sent counts are rounded down to fives. A suggestion does not record which link it came
-          from.
+          from. People who type the box code or its plain address count in no channel.
         </Text>
       </ScreenBody>
       <Sheet ref={sheetRef} title="Add a channel">
@@ -88,5 +88,5 @@ export function ChannelLinksScreen({
 }
 
 const styles = StyleSheet.create({
-  section: { padding: spacing.screenMargin, paddingBottom: spacing.sm },
+  section: { padding: spacing.screenMargin, paddingBottom: spacing.lg },
 });

@@ -3,6 +3,7 @@ import { formatCappedCount, formatNumber, formatQuantity } from '../../../format
 import type { OwnerBox } from '../../../store/boxes';
 import { BOX_STATE_LABELS } from '../boxStates';
 import { countOpens } from '../channels/channelCounts';
+import { hasLink } from '../sharing/boxLinks';
 
 function joinParts(...parts: (string | false)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -13,6 +14,7 @@ export function describeState(box: OwnerBox): string {
   const { label } = BOX_STATE_LABELS[effectiveState];
   if (effectiveState === 'inactive') return joinParts(label, 'people see it as closed');
   if (effectiveState !== 'active') return joinParts(label, status === 'active' && 'closed for now');
+  if (!hasLink(box)) return 'Opens once it has its link';
   return joinParts(
     label,
     maxSubmissions !== null && `room for ${formatNumber(maxSubmissions - submissionCount)} more`,

@@ -30,6 +30,10 @@ describe('getChangedFields', () => {
     expect(getChanges({ slug: ' ' })).toStrictEqual({});
   });
 
+  test('reads spaces and underscores in a slug as dashes', () => {
+    expect(getChanges({ slug: ' Dev  Fest_2027 ' })).toStrictEqual({ slug: 'dev-fest-2027' });
+  });
+
   test('trims a new password as the server does', () => {
     expect(getChanges({ password: ' abc   ' })).toStrictEqual({ password: 'abc' });
   });

@@ -59,7 +59,12 @@ export function parseMaxSubmissions(text: string): number | null {
 
 /** Returns undefined for empty `text`, which leaves the slug to the server. */
 export function parseSlug(text: string): string | undefined {
-  return text.trim().toLowerCase() || undefined;
+  return (
+    text
+      .trim()
+      .toLowerCase()
+      .replace(/[\s_]+/g, '-') || undefined
+  );
 }
 
 /** Accepts either case, a missing "#" and the three-digit form. Returns null for empty `text`. */
