@@ -15,7 +15,7 @@ import {
   pickLogo,
   setOffline,
 } from '../support/boxes';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, getScreenshotPath } from '../support/captureScreen';
 import { failRequests, stallRequests } from '../support/network';
 import { openPoster } from '../support/posters';
 import { EXTREMES, SEEDED_OWNERS } from '../support/sampleData';
@@ -103,7 +103,7 @@ test('editor and poster', async ({ page, secondPage }) => {
   await getButton(page, 'Close').click();
   await getButton(page, 'Publish').click();
   await openPoster(page, secondPage);
-  await secondPage.screenshot({ path: 'build/screenshots/boxes-poster.png' });
+  await secondPage.screenshot({ path: getScreenshotPath('boxes-poster.png') });
 });
 
 test('editor on Free', async ({ page }) => {
@@ -121,6 +121,10 @@ test('editor on Free', async ({ page }) => {
 
   await scrollToTop(getText(page, /^Access$/));
   await captureScreen(page, 'boxes-editor-access-errors');
+
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'boxes-editor-discard');
 });
 
 test('monthly limit', async ({ page }) => {
@@ -156,6 +160,19 @@ test('closed boxes', async ({ page }) => {
     await getButton(page, 'Back').click();
   }
   await captureScreen(page, 'boxes-list-closed');
+});
+
+test('no blocked words, and a box deleted elsewhere', async ({ page }) => {
+  const { owner, box } = await openBoxDetail(page);
+  await getButton(page, /^Blocked words/).click();
+  await expect(getText(page, 'Nothing is blocked yet.')).toBeVisible();
+  await captureScreen(page, 'boxes-blocked-words-empty');
+
+  await setOffline(page, true);
+  await sendRequest('DELETE', `/boxes/${box.id}`, { owner });
+  await setOffline(page, false);
+  await expect(getText(page, 'This box was deleted')).toBeVisible();
+  await captureScreen(page, 'boxes-deleted');
 });
 
 test('offline and rejected writes', async ({ page }) => {
@@ -199,7 +216,7 @@ test('extreme content', async ({ page, secondPage }) => {
 
   await getButton(page, 'Save changes').click();
   await openPoster(page, secondPage);
-  await secondPage.screenshot({ path: 'build/screenshots/boxes-extreme-poster.png' });
+  await secondPage.screenshot({ path: getScreenshotPath('boxes-extreme-poster.png') });
   await getButton(page, /^Blocked words/).click();
   await captureScreen(page, 'boxes-extreme-blocked-words');
 

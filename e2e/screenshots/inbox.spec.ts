@@ -70,6 +70,30 @@ test('empty', async ({ page }) => {
   await captureScreen(page, 'inbox-empty');
 });
 
+test('only flagged suggestions', async ({ page }) => {
+  const owner = await createOwner();
+  await createSuggestion(await createBox(owner, { blockedWords: ['minutes'] }));
+  await openInbox(page, owner);
+  await expect(getButton(page, 'Review flagged')).toBeVisible();
+  await captureScreen(page, 'inbox-only-flagged');
+});
+
+test('hidden thread', async ({ page }) => {
+  const owner = await createOwner();
+  const { id, body } = await createSuggestion(await createBox(owner));
+  await sendRequest('PATCH', '/suggestions', { owner, body: { ids: [id], moderation: 'hidden' } });
+  await openInbox(page, owner);
+  await getButton(page, 'Filters').click();
+  await page.getByRole('radio', { name: 'Hidden' }).click();
+  await pressDialogButton(page, 'Show 1 suggestion');
+  await getRow(page, body).click();
+  await expect(getText(page, 'Hidden from your inbox')).toBeVisible();
+  await captureScreen(page, 'thread-hidden');
+
+  await getButton(page, 'More').click();
+  await captureScreen(page, 'thread-menu');
+});
+
 test('near the monthly limit', async ({ page }) => {
   await openInbox(page, SEEDED_OWNERS.free);
   await expect(getRows(page).first()).toBeVisible();

@@ -19,6 +19,10 @@ test('settings and account', async ({ page }) => {
   await getButton(page, 'Delete account and data').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-bottom');
 
+  await getButton(page, /^Appearance/).click();
+  await captureScreen(page, 'settings-appearance');
+  await page.keyboard.press('Escape');
+
   await getButton(page, 'Delete account and data').click();
   await captureScreen(page, 'settings-delete-account');
 });
