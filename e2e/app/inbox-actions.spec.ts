@@ -107,3 +107,14 @@ test.describe('on a touch screen', () => {
     await expect(getRows(page)).toHaveCount(3);
   });
 });
+
+test('a mouse drag in the preview hides a row and opens no thread', async ({ page }) => {
+  const { y, height } = (await getRow(page, 'parking').boundingBox())!;
+
+  await page.mouse.move(330, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(130, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(getChip(page, 'Unread 3')).toBeVisible();
+});

@@ -36,6 +36,8 @@ body {
 
 #root {
   display: flex;
+  /* As on a phone, only inputs and selectable text can be selected. */
+  user-select: none;
 }
 
 /* On a phone, a multiline input grows with its text and no input has a focus ring. */

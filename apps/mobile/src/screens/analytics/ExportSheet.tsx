@@ -59,7 +59,6 @@ export function ExportSheet({ ref, initialBoxId, initialPeriod }: ExportSheetPro
   const [period, setPeriod] = useState(initialPeriod);
   const [includeSuggestions, setIncludeSuggestions] = useState(true);
   const [byteCount, setByteCount] = useState(0);
-  const hasSeveralBoxes = useBoxes().boxes.length > 1;
   const boxLabel = useBoxMenuLabel(boxId);
   const hasSeveralBoxes = useBoxes().boxes.length > 1;
   const boxSheetRef = useRef<SheetHandle>(null);
