@@ -172,3 +172,14 @@ def test_invalid_parameter_is_named_in_the_error(client, headers, query, field):
 
     assert response.status_code == 422
     assert list(response.json()["fields"]) == [field]
+
+
+def test_date_range_pages_in_activity_order(factory, box, get_page):
+    for body, sequence in [("Second", 20), ("First", 2**40), ("Third", 10)]:
+        factory.create_suggestion(box, body, created_at=MARCH_10, activity_sequence=sequence)
+
+    first_page = get_page(endDate="2026-03-10", limit=2)
+    second_page = get_page(endDate="2026-03-10", limit=2, cursor=first_page["nextCursor"])
+
+    bodies = [item["body"] for item in first_page["items"] + second_page["items"]]
+    assert bodies == ["First", "Second", "Third"]

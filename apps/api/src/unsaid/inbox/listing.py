@@ -1,6 +1,6 @@
 """Filtered pages and counts of an owner's suggestions, newest activity first."""
 
-from sqlalchemy import select
+from sqlalchemy import BigInteger, ColumnElement, select
 
 from unsaid.accounts.models import Owner
 from unsaid.core.context import Context
@@ -14,6 +14,11 @@ from unsaid.inbox.views import build_suggestion_view
 from unsaid.submissions.models import Suggestion
 from unsaid.submissions.queries import select_capped_count
 
+_NEWEST_FIRST = Suggestion.activity_sequence.desc()
+# The same order as a distance, the form that ix_suggestions_inbox_dates serves. GiST computes
+# distances as floats, which are exact up to 2**53.
+_NEWEST_FIRST_BY_DISTANCE = Suggestion.activity_sequence.op("<->", return_type=BigInteger)(2**53)
+
 
 async def list_suggestions(
     context: Context, owner: Owner, query: SuggestionQuery, after_sequence: int | None = None
@@ -26,7 +31,8 @@ async def list_suggestions(
         condition &= Suggestion.activity_sequence > after_sequence
     if terms := parse_terms(query.search):
         return await _load_search_page(context, condition, terms, query.limit)
-    return await _load_page(context, condition, query.limit)
+    order = _NEWEST_FIRST_BY_DISTANCE if query.end_date else _NEWEST_FIRST
+    return await _load_page(context, condition, order, query.limit)
 
 
 async def count_suggestions(context: Context, owner: Owner, filters: SuggestionFilters) -> int:
@@ -37,9 +43,11 @@ async def count_suggestions(context: Context, owner: Owner, filters: SuggestionF
     return result.one()
 
 
-async def _load_page(context: Context, condition: Condition, limit: int) -> SuggestionPage:
+async def _load_page(
+    context: Context, condition: Condition, order: ColumnElement[int], limit: int
+) -> SuggestionPage:
     # The extra row shows whether a next page exists.
-    items = await _load_suggestions(context, condition, limit + 1)
+    items = await _load_suggestions(context, condition, order, limit + 1)
     next_cursor = str(items[limit - 1].activity_sequence) if len(items) > limit else None
     return SuggestionPage(items=items[:limit], next_cursor=next_cursor)
 
@@ -48,7 +56,9 @@ async def _load_search_page(
     context: Context, condition: Condition, terms: list[str], limit: int
 ) -> SuggestionPage:
     result = await search_bodies(context, condition, terms, limit)
-    items = await _load_suggestions(context, Suggestion.id.in_(result.suggestion_ids), limit)
+    items = await _load_suggestions(
+        context, Suggestion.id.in_(result.suggestion_ids), _NEWEST_FIRST, limit
+    )
     for item in items:
         item.search_excerpt = build_excerpt(item.body or "", terms)
     next_cursor = None if result.last_sequence is None else str(result.last_sequence)
@@ -56,14 +66,9 @@ async def _load_search_page(
 
 
 async def _load_suggestions(
-    context: Context, condition: Condition, limit: int
+    context: Context, condition: Condition, order: ColumnElement[int], limit: int
 ) -> list[schemas.Suggestion]:
-    query = (
-        select(Suggestion)
-        .where(condition)
-        .order_by(Suggestion.activity_sequence.desc())
-        .limit(limit)
-    )
+    query = select(Suggestion).where(condition).order_by(order).limit(limit)
     rows = (await context.session.scalars(query)).all()
     ciphers = await load_box_ciphers(context, {row.box_id for row in rows})
     return [build_suggestion_view(ciphers[row.box_id], row) for row in rows]

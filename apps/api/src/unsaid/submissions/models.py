@@ -46,6 +46,15 @@ class Suggestion(Model):
         _create_inbox_index("status", "resolution_status"),
         _create_inbox_index("replied", "replied"),
         _create_inbox_index("awaiting_reply", "awaiting_reply"),
+        # A follow-up can move an old row anywhere in the order, so a B-tree would scan every
+        # newer row to page through a past date range. Needs the btree_gist extension.
+        Index(
+            "ix_suggestions_inbox_dates",
+            "owner_id",
+            "created_at",
+            "activity_sequence",
+            postgresql_using="gist",
+        ),
         Index(None, "box_id", "moderation", "activity_sequence"),
         Index(
             "ix_suggestions_unread",

@@ -8,6 +8,7 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
         "owners",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -254,6 +255,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_suggestions_inbox_dates",
+        "suggestions",
+        ["owner_id", "created_at", "activity_sequence"],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_index(
         "ix_suggestions_inbox_read",
         "suggestions",
         ["owner_id", "moderation", "read", "activity_sequence", "created_at"],
@@ -383,6 +391,7 @@ def downgrade() -> None:
     op.drop_index("ix_suggestions_inbox_starred", table_name="suggestions")
     op.drop_index("ix_suggestions_inbox_replied", table_name="suggestions")
     op.drop_index("ix_suggestions_inbox_read", table_name="suggestions")
+    op.drop_index("ix_suggestions_inbox_dates", table_name="suggestions", postgresql_using="gist")
     op.drop_index("ix_suggestions_inbox_category", table_name="suggestions")
     op.drop_index("ix_suggestions_inbox_awaiting_reply", table_name="suggestions")
     op.drop_index("ix_suggestions_inbox_all", table_name="suggestions")
