@@ -1,5 +1,6 @@
 """Assembles the application from its feature packages."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -45,6 +46,10 @@ ROUTERS = (
     integrations_router,
     pages_router,
 )
+
+# Imported modules live as long as the process. Scanning them again would stall the event loop
+# during each full garbage collection.
+gc.freeze()
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:

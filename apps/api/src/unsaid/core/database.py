@@ -2,7 +2,10 @@
 
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 
+from psycopg import AsyncConnection, AsyncCursor
+from psycopg.pq import Format
 from sqlalchemy import ARRAY, DateTime, Enum, MetaData, Text
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
@@ -41,6 +44,14 @@ class Model(DeclarativeBase):
     )
 
 
+class _BinaryCursor(AsyncCursor[Any]):
+    """Receives binary results. As text, ciphertext is hex, which is most of the cost of a scan."""
+
+    def __init__(self, connection: AsyncConnection[Any], **options: Any) -> None:  # noqa: ANN401
+        super().__init__(connection, **options)
+        self.format = Format.BINARY
+
+
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         settings.database_url,
@@ -49,6 +60,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         connect_args={
+            "cursor_factory": _BinaryCursor,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # Keepalives end a query whose database host has become unreachable.
             "keepalives_idle": NETWORK_TIMEOUT_SECONDS // 2,

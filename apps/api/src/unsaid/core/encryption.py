@@ -68,9 +68,14 @@ class BoxCipher:
 
     def decrypt(self, ciphertext: bytes | None, row_id: UUID, field: EncryptedField) -> str | None:
         """Return None for a NULL or undecryptable `ciphertext`, so one bad row fails no list."""
+        return self.decrypt_with_id_bytes(ciphertext, row_id.bytes, field)
+
+    def decrypt_with_id_bytes(
+        self, ciphertext: bytes | None, row_id: bytes, field: EncryptedField
+    ) -> str | None:
         if self._key is None or ciphertext is None:
             return None
-        plaintext = _decrypt_bytes(self._key, ciphertext, row_id.bytes + field.encode())
+        plaintext = _decrypt_bytes(self._key, ciphertext, row_id + field.encode())
         return None if plaintext is None else plaintext.rpartition(_PADDING_MARKER)[0].decode()
 
 

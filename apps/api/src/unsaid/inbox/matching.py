@@ -1,5 +1,6 @@
 """Substring search that ignores case and accents, and the excerpt that shows a match."""
 
+import re
 import unicodedata
 from bisect import bisect
 from collections.abc import Iterator
@@ -36,19 +37,22 @@ _REPLACEMENTS = {
     "—": "-",
 }
 _TERM = regex.compile(r'"([^"]+)"|([^\s"]+)')
+_NON_ASCII_CHARACTER = re.compile(r"[^\x00-\x7f]")
+
+
+@lru_cache(maxsize=8192)
+def _fold_character(character: str) -> str:
+    folded = _IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKD", character).casefold())
+    return "".join(_REPLACEMENTS.get(part, part) for part in folded)
 
 
 def _fold_search_text(text: str) -> str:
     """Return `text` without case, accents or typographic variants."""
-    if text.isascii():
-        return text.lower()
-    folded = _IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKD", text).casefold())
-    for character, replacement in _REPLACEMENTS.items():
-        folded = folded.replace(character, replacement)
-    return folded
-
-
-_fold_character = lru_cache(maxsize=8192)(_fold_search_text)
+    if not text.isascii():
+        # A text has few distinct characters, so this is faster than normalizing all of it.
+        for character in set(_NON_ASCII_CHARACTER.findall(text)):
+            text = text.replace(character, _fold_character(character))
+    return text.lower()
 
 
 def parse_terms(search: str) -> list[str]:
