@@ -52,7 +52,7 @@ def _fold_search_text(text: str) -> str:
         # A text has few distinct characters, so this is faster than normalizing all of it.
         for character in set(_NON_ASCII_CHARACTER.findall(text)):
             text = text.replace(character, _fold_character(character))
-    return text.lower()
+    return text.casefold()
 
 
 def parse_terms(search: str) -> list[str]:
