@@ -5,9 +5,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components';
 import { RootNavigator } from './navigation/RootNavigator';
-import { AppearanceProvider } from './screens/shared/AppearanceProvider';
-import { ConfirmationHost } from './screens/shared/ConfirmationHost';
-import { ToastHost } from './screens/shared/ToastHost';
+import { AppearanceProvider } from './screens/common/AppearanceProvider';
+import { ConfirmationHost } from './screens/common/ConfirmationHost';
+import { ToastHost } from './screens/common/ToastHost';
 import type { Services } from './services';
 import { startApp } from './startup';
 

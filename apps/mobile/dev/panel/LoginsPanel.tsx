@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { getAccount } from '../../src/api/generated';
 import { ListRow } from '../../src/components';
-import { useAsyncAction } from '../../src/screens/shared/useAsyncAction';
+import { useAsyncAction } from '../../src/screens/common/useAsyncAction';
 import { signInWithToken } from '../../src/store/session';
 import { showToast } from '../../src/store/toast';
 import { createSignInToken, fetchFixtures } from '../devApi';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Column, ListRow, Text } from '../../src/components';
-import { copyText } from '../../src/screens/shared/copyText';
+import { copyText } from '../../src/screens/common/copyText';
 import { spacing } from '../../src/theme';
 import { fetchMailbox, type Mail } from '../devApi';
 import { emitLink } from '../devServices';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '../../src/api/errorMessages';
 import { ListRow, SectionLabel } from '../../src/components';
-import { copyText } from '../../src/screens/shared/copyText';
+import { copyText } from '../../src/screens/common/copyText';
 import { importThread } from '../../src/store/submitter/threads';
 import { showToast } from '../../src/store/toast';
 import { fetchFixtures } from '../devApi';

@@ -11,7 +11,7 @@ import { EmptyState, Row, StatCard } from '../../components';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useHasFeature } from '../../store/account';
 import type { AnalyticsQuery } from '../../store/analytics';
-import { UpgradeCard } from '../shared/UpgradeCard';
+import { UpgradeCard } from '../common/UpgradeCard';
 import { CategoryChart } from './charts/CategoryChart';
 import { HeatmapChart } from './charts/HeatmapChart';
 import { TrendSection } from './charts/TrendSection';

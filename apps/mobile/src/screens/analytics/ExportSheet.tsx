@@ -20,10 +20,10 @@ import { useBox, useBoxes } from '../../store/boxes';
 import { createReportPdf, downloadCsv } from '../../store/exports';
 import { getDateRange, type Period } from '../../store/periods';
 import { spacing } from '../../theme';
-import { BoxMenuSheet, useBoxMenuLabel } from '../shared/BoxMenuSheet';
-import { PeriodField } from '../shared/PeriodField';
-import { reportShareFailure } from '../shared/reportShareFailure';
-import { useAsyncAction } from '../shared/useAsyncAction';
+import { BoxMenuSheet, useBoxMenuLabel } from '../common/BoxMenuSheet';
+import { PeriodField } from '../common/PeriodField';
+import { reportShareFailure } from '../common/reportShareFailure';
+import { useAsyncAction } from '../common/useAsyncAction';
 
 type ExportFormat = 'PDF' | 'CSV';
 

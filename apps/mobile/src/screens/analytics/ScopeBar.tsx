@@ -7,8 +7,8 @@ import { updateAnalyticsQuery, useAnalyticsStore } from '../../store/analytics';
 import { useBoxes } from '../../store/boxes';
 import { formatPeriod, getTrendInterval, type Period } from '../../store/periods';
 import { spacing } from '../../theme';
-import { BoxMenuSheet, useBoxMenuLabel } from '../shared/BoxMenuSheet';
-import { PeriodField } from '../shared/PeriodField';
+import { BoxMenuSheet, useBoxMenuLabel } from '../common/BoxMenuSheet';
+import { PeriodField } from '../common/PeriodField';
 
 /** Selects the box and the period that the screen covers. */
 export function ScopeBar(): ReactElement {

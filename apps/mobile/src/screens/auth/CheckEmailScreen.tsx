@@ -10,9 +10,9 @@ import { getServices } from '../../services';
 import { requestSignInEmail } from '../../store/session';
 import { showToast } from '../../store/toast';
 import { brandPalette } from '../../theme';
-import { PasteField } from '../shared/PasteField';
-import { useAsyncAction } from '../shared/useAsyncAction';
-import { useResendCooldown } from '../shared/useResendCooldown';
+import { PasteField } from '../common/PasteField';
+import { useAsyncAction } from '../common/useAsyncAction';
+import { useResendCooldown } from '../common/useResendCooldown';
 import { AuthHeading } from './AuthHeading';
 
 export function CheckEmailScreen({

@@ -5,8 +5,8 @@ import { AppBar, Button, Footer, Screen, ScreenBody } from '../../components';
 import type { StackScreenProps } from '../../navigation/routes';
 import { requestSignInEmail } from '../../store/session';
 import { brandPalette } from '../../theme';
-import { EmailField, getEmailErrorMessage } from '../shared/EmailField';
-import { useAsyncAction } from '../shared/useAsyncAction';
+import { EmailField, getEmailErrorMessage } from '../common/EmailField';
+import { useAsyncAction } from '../common/useAsyncAction';
 import { AuthHeading } from './AuthHeading';
 
 export function EmailSignInScreen({ navigation }: StackScreenProps<'EmailSignIn'>): ReactElement {

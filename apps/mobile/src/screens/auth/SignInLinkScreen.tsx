@@ -9,7 +9,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { signInWithToken, useSessionStore } from '../../store/session';
 import { brandPalette } from '../../theme';
-import { useAsyncAction } from '../shared/useAsyncAction';
+import { useAsyncAction } from '../common/useAsyncAction';
 
 export function SignInLinkScreen({
   navigation,

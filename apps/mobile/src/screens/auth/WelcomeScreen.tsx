@@ -20,7 +20,7 @@ import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { getServices } from '../../services';
 import { signInWithAppleId } from '../../store/session';
 import { brandPalette } from '../../theme';
-import { useAsyncAction } from '../shared/useAsyncAction';
+import { useAsyncAction } from '../common/useAsyncAction';
 
 /** The illustration's width as a fraction of the window's height, so that it fits short phones. */
 const ILLUSTRATION_SCALE = 0.176;

@@ -6,7 +6,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { AppBar, IconButton, type SheetHandle, TextButton } from '../../components';
 import { useBoxes } from '../../store/boxes';
 import { openSearch, setInboxFilters, useInboxFilters, useIsSearchOpen } from '../../store/inbox';
-import { BoxMenuSheet, useBoxMenuLabel } from '../shared/BoxMenuSheet';
+import { BoxMenuSheet, useBoxMenuLabel } from '../common/BoxMenuSheet';
 import { FilterBar } from './filters/FilterBar';
 import { FilterSheet } from './filters/FilterSheet';
 import { SearchBar } from './SearchBar';

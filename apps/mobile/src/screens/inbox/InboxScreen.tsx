@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Screen } from '../../components';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useInbox } from '../../store/inbox';
-import { OfflineBanner } from '../shared/OfflineBanner';
+import { OfflineBanner } from '../common/OfflineBanner';
 import { InboxHeader } from './InboxHeader';
 import { InboxList } from './list/InboxList';
 import { SelectionActions } from './selection/SelectionActions';

@@ -16,10 +16,10 @@ import { getCounterProps, getExcessLengthError, normalizeText } from '../../form
 import type { StackScreenProps } from '../../navigation/routes';
 import { updateAccount, useAccount } from '../../store/account';
 import { showToast } from '../../store/toast';
-import { AccountLoader } from '../shared/AccountLoader';
-import { OfflineBanner } from '../shared/OfflineBanner';
-import { useAsyncAction } from '../shared/useAsyncAction';
-import { useLeaveConfirmation } from '../shared/useLeaveConfirmation';
+import { AccountLoader } from '../common/AccountLoader';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { useAsyncAction } from '../common/useAsyncAction';
+import { useLeaveConfirmation } from '../common/useLeaveConfirmation';
 
 const MAX_NAME_LENGTH = 60;
 

@@ -21,8 +21,8 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { requestConfirmation } from '../../store/confirmation';
 import { deleteAccount } from '../../store/session';
 import { showToast } from '../../store/toast';
-import { OfflineBanner } from '../shared/OfflineBanner';
-import { useAsyncAction } from '../shared/useAsyncAction';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { useAsyncAction } from '../common/useAsyncAction';
 
 const DELETED_DATA = [
   { icon: Archive, text: 'All your boxes. Their links and QR codes stop working.' },

@@ -1,7 +1,7 @@
 import type { Account } from '../../api/generated';
 import { PLAN_NAMES } from '../../format/plans';
 import { getServices } from '../../services';
-import { copyText } from '../shared/copyText';
+import { copyText } from '../common/copyText';
 
 export async function contactSupport({ plan, supportEmail }: Account): Promise<void> {
   const subject = encodeURIComponent(`Unsaid support (${PLAN_NAMES[plan]} plan)`);

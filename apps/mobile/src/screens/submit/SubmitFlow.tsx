@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '../../components';
 import { draftStore, EMPTY_DRAFT_FIELDS, updateDraft } from '../../store/submitter/drafts';
-import { OfflineBanner } from '../shared/OfflineBanner';
+import { OfflineBanner } from '../common/OfflineBanner';
 import { CodeStep } from './access/CodeStep';
 import { EmailStep } from './access/EmailStep';
 import { LockablePasswordStep } from './access/LockablePasswordStep';

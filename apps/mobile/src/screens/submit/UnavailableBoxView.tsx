@@ -20,7 +20,7 @@ import {
 } from '../../components';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { type Draft, draftStore } from '../../store/submitter/drafts';
-import { copyText } from '../shared/copyText';
+import { copyText } from '../common/copyText';
 import { confirmDiscardDraft } from './confirmations';
 
 interface UnavailableBoxViewProps {

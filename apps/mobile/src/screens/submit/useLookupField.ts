@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { getErrorMessage } from '../../api/errorMessages';
 import type { ApiError } from '../../api/errors';
 import { parseReplyToken } from '../../store/submitter/replyToken';
-import { useAsyncAction } from '../shared/useAsyncAction';
+import { useAsyncAction } from '../common/useAsyncAction';
 
 interface LookupFieldOptions<Value> {
   /** Returns null if `text` is invalid. */

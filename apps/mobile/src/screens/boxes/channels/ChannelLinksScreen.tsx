@@ -20,7 +20,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { useBox } from '../../../store/boxes';
 import { usePullToRefresh } from '../../../store/refresh';
 import { spacing } from '../../../theme';
-import { OfflineBanner } from '../../shared/OfflineBanner';
+import { OfflineBanner } from '../../common/OfflineBanner';
 import { BOX_LIMITS } from '../boxValidation';
 import { MissingBoxScreen } from '../MissingBoxScreen';
 import { countOpens } from './channelCounts';

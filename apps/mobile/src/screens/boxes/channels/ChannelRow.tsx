@@ -6,7 +6,7 @@ import { Column, IconButton, ProgressBar, Row, Text } from '../../../components'
 import { deleteChannel, type OwnerChannel } from '../../../store/boxes';
 import { requestConfirmation } from '../../../store/confirmation';
 import { createStyles, spacing } from '../../../theme';
-import { copyText } from '../../shared/copyText';
+import { copyText } from '../../common/copyText';
 import { describeChannelCounts } from './channelCounts';
 
 interface ChannelRowProps {

@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { Button, TextField } from '../../../components';
 import { getCounterProps } from '../../../format/text';
 import { createChannel, type OwnerBox } from '../../../store/boxes';
-import { useAsyncAction } from '../../shared/useAsyncAction';
+import { useAsyncAction } from '../../common/useAsyncAction';
 import { BOX_LIMITS, validateChannelLabel } from '../boxValidation';
 
 interface NewChannelFormProps {

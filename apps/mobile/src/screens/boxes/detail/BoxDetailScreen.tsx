@@ -13,7 +13,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { useBox } from '../../../store/boxes';
 import { usePullToRefresh } from '../../../store/refresh';
 import { brandPalette, createStyles, ThemeProvider } from '../../../theme';
-import { OfflineBanner } from '../../shared/OfflineBanner';
+import { OfflineBanner } from '../../common/OfflineBanner';
 import { MissingBoxScreen } from '../MissingBoxScreen';
 import { hasLink } from '../sharing/boxLinks';
 import { ShareSheet } from '../sharing/ShareSheet';

@@ -7,7 +7,7 @@ import { formatDateTime } from '../../../format/dates';
 import { formatQuantity } from '../../../format/numbers';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import type { OwnerBox } from '../../../store/boxes';
-import { UsageBanner } from '../../shared/UsageNotice';
+import { UsageBanner } from '../../common/UsageNotice';
 import type { EditorField } from '../editor/boxFormErrors';
 
 /** Names the limit that closed `box`, if any, and leads to the setting that reopens it. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, ErrorText, Footer, Row } from '../../../components';
-import { useAsyncAction } from '../../shared/useAsyncAction';
+import { useAsyncAction } from '../../common/useAsyncAction';
 
 interface EditorFooterProps {
   /** A published box never returns to draft, so it has one button. */

@@ -18,7 +18,7 @@ import {
 } from '../../../components';
 import type { ShareTarget } from '../../../services';
 import { createStyles, opacities, radius, spacing } from '../../../theme';
-import { reportShareFailure } from '../../shared/reportShareFailure';
+import { reportShareFailure } from '../../common/reportShareFailure';
 import type { LinkedBox } from './boxLinks';
 import { QrCodeRasterizer, type QrCodeRasterizerHandle } from './QrCodeRasterizer';
 import { copyBoxLink, shareBoxLink, shareQrCodeImage } from './shareBox';

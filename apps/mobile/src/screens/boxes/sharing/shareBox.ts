@@ -1,7 +1,7 @@
 import { renderPoster } from '../../../reports/poster';
 import { shareTemporaryFile } from '../../../reports/shareFile';
 import { getServices, type ShareTarget } from '../../../services';
-import { copyText } from '../../shared/copyText';
+import { copyText } from '../../common/copyText';
 import { getChannelUrl, type LinkedBox } from './boxLinks';
 
 export function copyBoxLink(box: LinkedBox): void {

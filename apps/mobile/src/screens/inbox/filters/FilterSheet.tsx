@@ -19,7 +19,7 @@ import { useMatchCount } from '../../../store/inboxCounts';
 import { DEFAULT_FILTERS, type InboxFilters } from '../../../store/inboxFilters';
 import { spacing } from '../../../theme';
 import { RESOLUTION_STATUS_OPTIONS } from '../../conversation/resolutionStatuses';
-import { PeriodField } from '../../shared/PeriodField';
+import { PeriodField } from '../../common/PeriodField';
 import { CategoryField } from './CategoryField';
 import { OptionalChoiceField } from './OptionalChoiceField';
 

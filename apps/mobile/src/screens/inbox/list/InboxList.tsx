@@ -9,7 +9,7 @@ import { useBoxes } from '../../../store/boxes';
 import { type Inbox, loadNextPage, useInboxFilters, useInboxSearch } from '../../../store/inbox';
 import { usePullToRefresh } from '../../../store/refresh';
 import { spacing } from '../../../theme';
-import { UsageBanner } from '../../shared/UsageNotice';
+import { UsageBanner } from '../../common/UsageNotice';
 import type { Selection } from '../selection/useSelection';
 import { InboxListFooter } from './InboxListFooter';
 import { InboxPlaceholder } from './InboxPlaceholder';

@@ -9,7 +9,7 @@ import { useThread } from '../../../store/thread';
 import { setReplyDraft, useReplyDraft } from '../../../store/unsentText';
 import { Composer } from '../../conversation/Composer';
 import { ConversationLayout } from '../../conversation/ConversationLayout';
-import { OfflineBanner } from '../../shared/OfflineBanner';
+import { OfflineBanner } from '../../common/OfflineBanner';
 import { ModerationBanner } from './ModerationBanner';
 import { ThreadActions } from './ThreadActions';
 import { ThreadHeader } from './ThreadHeader';

@@ -6,7 +6,7 @@ import { Card, Column, ErrorText, Row, StatusLabel, Text, TextButton } from '../
 import { formatDate } from '../../../format/dates';
 import { revokeApiKey } from '../../../store/apiKeys';
 import { requestConfirmation } from '../../../store/confirmation';
-import { useAsyncAction } from '../../shared/useAsyncAction';
+import { useAsyncAction } from '../../common/useAsyncAction';
 
 export function ApiKeyCard({
   apiKey: { id, label, createdAt, revokedAt },

@@ -23,9 +23,9 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { useHasFeature } from '../../../store/account';
 import { loadApiKeys, useApiKeysStore } from '../../../store/apiKeys';
 import { subscribeToReconnect } from '../../../store/connectivity';
-import { OfflineBanner } from '../../shared/OfflineBanner';
-import { UpgradeCard } from '../../shared/UpgradeCard';
-import { useAsyncAction } from '../../shared/useAsyncAction';
+import { OfflineBanner } from '../../common/OfflineBanner';
+import { UpgradeCard } from '../../common/UpgradeCard';
+import { useAsyncAction } from '../../common/useAsyncAction';
 import { ApiKeyCard } from './ApiKeyCard';
 
 const SKELETON_CARD_HEIGHT = 76;

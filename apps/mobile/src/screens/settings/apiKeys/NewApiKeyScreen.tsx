@@ -21,10 +21,10 @@ import { getCounterProps } from '../../../format/text';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { getServices } from '../../../services';
 import { createApiKey } from '../../../store/apiKeys';
-import { copyText } from '../../shared/copyText';
-import { OfflineBanner } from '../../shared/OfflineBanner';
-import { useAsyncAction } from '../../shared/useAsyncAction';
-import { useLeaveConfirmation } from '../../shared/useLeaveConfirmation';
+import { copyText } from '../../common/copyText';
+import { OfflineBanner } from '../../common/OfflineBanner';
+import { useAsyncAction } from '../../common/useAsyncAction';
+import { useLeaveConfirmation } from '../../common/useLeaveConfirmation';
 
 const MAX_LABEL_LENGTH = 60;
 

@@ -9,7 +9,7 @@ import { purchasePlan, restorePurchases } from '../../../store/billing';
 import { requestConfirmation } from '../../../store/confirmation';
 import { useIsOffline } from '../../../store/connectivity';
 import { showToast } from '../../../store/toast';
-import { useAsyncAction } from '../../shared/useAsyncAction';
+import { useAsyncAction } from '../../common/useAsyncAction';
 import { isDowngrade } from './planOffers';
 import { describeDowngrade } from './planText';
 

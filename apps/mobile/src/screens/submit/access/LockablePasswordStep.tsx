@@ -6,7 +6,7 @@ import { Button, Column, EmptyState, Icon, Text, useAnnouncement } from '../../.
 import { formatCountdown } from '../../../format/dates';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import { usePasswordLock } from '../../../store/submitter/passwordLocks';
-import { useCountdown } from '../../shared/useCountdown';
+import { useCountdown } from '../../common/useCountdown';
 import { StepBody } from '../layout/StepBody';
 import { PasswordStep, type PasswordStepProps } from './PasswordStep';
 

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { PublicBox } from '../../../api/generated';
 import { Button, SecureTextField } from '../../../components';
-import { useAsyncAction } from '../../shared/useAsyncAction';
+import { useAsyncAction } from '../../common/useAsyncAction';
 import { StepBody } from '../layout/StepBody';
 import { getAttemptErrorMessage } from './accessMessages';
 import { StepHeading } from './StepHeading';

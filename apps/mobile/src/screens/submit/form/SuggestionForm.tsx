@@ -8,7 +8,7 @@ import { Button, Column, ErrorText, Text, TextField } from '../../../components'
 import { getCounterProps } from '../../../format/text';
 import { type DraftFields, isDraftEmpty } from '../../../store/submitter/drafts';
 import { getSubmittedFields } from '../../../store/submitter/submission';
-import { useAsyncAction } from '../../shared/useAsyncAction';
+import { useAsyncAction } from '../../common/useAsyncAction';
 import { StepBody } from '../layout/StepBody';
 import { CategoryField } from './CategoryField';
 import { ContactDetailNote } from './ContactDetailNote';

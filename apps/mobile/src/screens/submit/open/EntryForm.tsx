@@ -7,7 +7,7 @@ import { type RootNavigation, useRootNavigation } from '../../../navigation/useR
 import { getServices } from '../../../services';
 import { parseReplyToken } from '../../../store/submitter/replyToken';
 import { importThread } from '../../../store/submitter/threads';
-import { PasteField } from '../../shared/PasteField';
+import { PasteField } from '../../common/PasteField';
 import { useLookupField } from '../useLookupField';
 import { type Entry, parseEntry } from './parseEntry';
 

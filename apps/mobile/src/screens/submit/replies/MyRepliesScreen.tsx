@@ -8,7 +8,7 @@ import { subscribeToRefreshTriggers } from '../../../store/refreshTriggers';
 import { draftStore } from '../../../store/submitter/drafts';
 import { useSavedReplies } from '../../../store/submitter/savedReplies';
 import { refreshSavedThreads } from '../../../store/submitter/threads';
-import { OfflineBanner } from '../../shared/OfflineBanner';
+import { OfflineBanner } from '../../common/OfflineBanner';
 import { RefreshErrorBanner } from './RefreshErrorBanner';
 import { ReplyCodeForm } from './ReplyCodeForm';
 import { DraftRow, SavedReplyRow } from './ReplyRow';

@@ -4,7 +4,7 @@ import { Button, Footer } from '../../../components';
 import { useRootNavigation } from '../../../navigation/useRootNavigation';
 import { parseReplyToken, REPLY_TOKEN_LENGTH } from '../../../store/submitter/replyToken';
 import { importThread } from '../../../store/submitter/threads';
-import { PasteField } from '../../shared/PasteField';
+import { PasteField } from '../../common/PasteField';
 import { useLookupField } from '../useLookupField';
 
 export function ReplyCodeForm(): ReactElement {

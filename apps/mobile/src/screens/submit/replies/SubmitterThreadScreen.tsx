@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { savedReplyStore } from '../../../store/submitter/savedReplies';
-import { OfflineBanner } from '../../shared/OfflineBanner';
+import { OfflineBanner } from '../../common/OfflineBanner';
 import { confirmForgetThread, confirmWithdrawSuggestion } from '../confirmations';
 import { useOnThreadForgotten } from '../useOnThreadForgotten';
 import { SubmitterConversation } from './SubmitterConversation';

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
 import { type ApiError, toApiError } from '../../../api/errors';
-import { useAsyncAction } from '../../shared/useAsyncAction';
+import { useAsyncAction } from '../../common/useAsyncAction';
 
 interface Refresh {
   /** Never rejects, and shows no spinner. */

@@ -7,7 +7,7 @@ import { Image, StyleSheet } from 'react-native';
 import { Button, Field, IconButton, Row } from '../../../../components';
 import { getServices } from '../../../../services';
 import { lightPalette, radius, sizes } from '../../../../theme';
-import { useAsyncAction } from '../../../shared/useAsyncAction';
+import { useAsyncAction } from '../../../common/useAsyncAction';
 import { ScrollTarget } from '../EditorLayout';
 import type { FormProps } from '../useBoxEditor';
 
