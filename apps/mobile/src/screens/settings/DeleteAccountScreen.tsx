@@ -30,22 +30,27 @@ const DELETED_DATA = [
   { icon: KeyRound, text: 'Your plan, your API keys and your sign-in on every phone.' },
 ];
 
-async function confirmAccountDeletion(): Promise<void> {
-  const isConfirmed = await requestConfirmation({
+function confirmAccountDeletion(): Promise<boolean> {
+  return requestConfirmation({
     title: 'Delete everything?',
     message: 'Nobody can bring your account back, not even us.',
     confirmLabel: 'Delete everything',
     destructive: true,
   });
-  if (!isConfirmed) return;
-  await deleteAccount();
-  showToast({ message: 'Your account and its data are deleted.' });
 }
 
 export function DeleteAccountScreen({
   navigation,
 }: StackScreenProps<'DeleteAccount'>): ReactElement {
-  const deleteAction = useAsyncAction(confirmAccountDeletion);
+  const deleteAction = useAsyncAction(async () => {
+    await deleteAccount();
+    showToast({ message: 'Your account and its data are deleted.' });
+  });
+
+  async function handleDelete(): Promise<void> {
+    if (await confirmAccountDeletion()) await deleteAction.run();
+  }
+
   return (
     <Screen>
       <OfflineBanner description="Deleting your account needs a connection" />
@@ -60,7 +65,7 @@ export function DeleteAccountScreen({
               label="Delete my account"
               variant="danger"
               busy={deleteAction.isBusy}
-              onPress={deleteAction.run}
+              onPress={handleDelete}
             />
           </Footer>
         }

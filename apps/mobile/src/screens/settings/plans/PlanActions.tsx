@@ -41,7 +41,6 @@ export function PlanActions({ account, selectedLimits }: PlanActionsProps): Reac
   const { plan } = selectedLimits;
 
   const purchaseAction = useAsyncAction(async () => {
-    if (isDowngrade(account, plan) && !(await confirmDowngrade(account, selectedLimits))) return;
     const result = await purchasePlan(plan);
     const messages = {
       purchased: `You are now on ${PLAN_NAMES[plan]}`,
@@ -62,6 +61,11 @@ export function PlanActions({ account, selectedLimits }: PlanActionsProps): Reac
     });
   });
 
+  async function handlePurchase(): Promise<void> {
+    if (isDowngrade(account, plan) && !(await confirmDowngrade(account, selectedLimits))) return;
+    await purchaseAction.run();
+  }
+
   return (
     <Footer divider>
       {purchaseAction.error && (
@@ -77,7 +81,7 @@ export function PlanActions({ account, selectedLimits }: PlanActionsProps): Reac
         label={getPurchaseLabel(account, plan)}
         disabled={plan === account.plan || isOffline}
         busy={purchaseAction.isBusy}
-        onPress={purchaseAction.run}
+        onPress={handlePurchase}
       />
       <Button
         label="Restore purchases"
