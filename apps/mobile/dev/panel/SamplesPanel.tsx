@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '../../src/api/errorMessages';
 import { ListRow, SectionLabel } from '../../src/components';
+import { formatUrl } from '../../src/format/urls';
 import { copyText } from '../../src/screens/common/copyText';
+import { getServices } from '../../src/services';
 import { importThread } from '../../src/store/submitter/threads';
 import { showToast } from '../../src/store/toast';
 import { fetchFixtures } from '../devApi';
@@ -47,6 +49,16 @@ export function SamplesPanel({ closePanel }: PanelProps): ReactElement {
           description={replyToken}
           chevron
           onPress={() => openReplies(replyToken)}
+        />
+      ))}
+      <SectionLabel label="Link pages, without the app" inset />
+      {fixtures.boxes.map(({ url, question }) => (
+        <ListRow
+          key={url}
+          title={formatUrl(url)}
+          description={question}
+          chevron
+          onPress={() => getServices().links.openUrl(url)}
         />
       ))}
     </>
