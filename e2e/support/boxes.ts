@@ -67,7 +67,7 @@ export async function pickExpiry(page: Page, localTime: string) {
 }
 
 /** Returns a PNG of a dark diamond on a transparent background. */
-export function createLogoImage(size = 256) {
+function createLogoImage(size = 256) {
   const image = new PNG({ width: size, height: size });
   for (let index = 0; index < size * size; index += 1) {
     const distance = Math.abs((index % size) - size / 2) + Math.abs(index / size - size / 2);

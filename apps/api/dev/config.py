@@ -34,6 +34,6 @@ def build_dev_settings(database_url: str, public_url: str) -> Settings:
         public_url=public_url,
         support_email="support@unsaid.example",
         apple_team_id="DEVTEAM123",
-        # The in-memory mailbox takes no time that would need hiding.
+        # The in-memory mailer has no latency to mask.
         email_code_response_seconds=0,
     )

@@ -43,7 +43,7 @@ async def rewrap_secrets(session: AsyncSession, keyring: Keyring) -> RotationRes
 
 
 async def is_keyring_usable(session: AsyncSession, keyring: Keyring) -> bool:
-    """Tell a wrong master key from a corrupt row: it unwraps none of the oldest box keys."""
+    """Return False if `keyring` unwraps no sampled box key. One corrupt row is tolerated."""
     boxes = (
         await session.scalars(select(Box).order_by(Box.created_at).limit(KEY_CHECK_SAMPLE_SIZE))
     ).all()

@@ -67,7 +67,7 @@ def test_deletion_keeps_the_rows_of_other_owners(client, database, factory, owne
     assert Model.metadata.tables.keys() - list_populated_tables(database) == {"spent_access_tokens"}
 
 
-def test_deletion_ends_sessions_on_other_phones(client, factory, owner, headers):
+def test_deletion_ends_sessions_on_other_devices(client, factory, owner, headers):
     other_phone_headers = factory.sign_in(owner)
 
     client.delete("/account", headers=headers)

@@ -53,7 +53,7 @@ async def send_password(limiter, *, is_correct, checked_attempts=None):
     return None
 
 
-async def test_request_past_the_limit_is_told_when_to_retry(limiter):
+async def test_request_past_the_limit_gets_a_retry_delay(limiter):
     *admitted, refused = [await send_request(limiter) for _ in range(4)]
 
     assert admitted == [None] * 3

@@ -18,8 +18,8 @@ def invoke_cli(production_environment, uvicorn_run):
     """Run `unsaid` in this process. Keyword arguments override variables, and None unsets one."""
     unset_variables = dict.fromkeys(name.upper() for name in ProductionSettings.model_fields)
 
-    def invoke(*arguments, **overrides):
+    def invoke_command(*arguments, **overrides):
         environment = unset_variables | production_environment | overrides
         return CliRunner().invoke(cli.app, arguments, env=environment, catch_exceptions=False)
 
-    return invoke
+    return invoke_command

@@ -1,4 +1,4 @@
-"""The main job on a real `unsaid` process, from the checkout and from an installed wheel."""
+"""Submit and reply on a real `unsaid` process, from the checkout and from an installed wheel."""
 
 import subprocess
 import venv

@@ -34,7 +34,7 @@ def list_page_bodies(get_page):
 
 @pytest.fixture
 def get_count(client, headers):
-    def request_count(**params):
+    def fetch_count(**params):
         return client.get("/suggestions/count", params=params, headers=headers).json()["count"]
 
-    return request_count
+    return fetch_count

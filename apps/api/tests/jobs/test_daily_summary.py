@@ -78,7 +78,7 @@ def test_suggestion_is_reported_once(call_service, factory, mailer, box, time_ma
 
 
 @pytest.mark.parametrize(("elapsed_hours", "expected_mail_count"), [(23, 1), (24, 2)])
-def test_later_suggestion_waits_for_the_next_morning(
+def test_later_suggestion_is_reported_in_the_next_summary(
     call_service, factory, mailer, box, time_machine, elapsed_hours, expected_mail_count
 ):
     factory.create_suggestion(box)

@@ -128,7 +128,7 @@ def test_log_and_dump_hold_nothing_that_identifies_the_submitter(
     production_server.stop()
     log = production_server.read_log()
 
-    # The search means nothing unless the traffic reached every route and failure.
+    # The search is valid only if the traffic reached every route and failure.
     assert all(any(map(route.matches_request, traffic.requests)) for route in PUBLIC_ROUTES)
     assert status_codes >= {413, 422, 500, 503}
     assert all(name in log for name in ("UndefinedTable", "OperationalError", "SMTPDataError"))

@@ -54,7 +54,7 @@ def test_follow_up_notifies_the_owner(live_client, reply_token, suggestion, owne
     ]
 
 
-def test_submitter_is_not_told_of_read_star_or_moderation(
+def test_submitter_is_not_notified_of_read_star_or_moderation(
     update_suggestions, suggestion, owner_socket, submitter_socket
 ):
     update_suggestions(suggestion, read=True, starred=True, moderation="hidden")
@@ -63,7 +63,7 @@ def test_submitter_is_not_told_of_read_star_or_moderation(
     assert submitter_socket.list_events() == []
 
 
-def test_submitter_is_not_told_of_an_unchanged_status(
+def test_submitter_is_not_notified_of_an_unchanged_status(
     update_suggestions, suggestion, submitter_socket
 ):
     update_suggestions(suggestion, resolutionStatus="open")
@@ -71,7 +71,7 @@ def test_submitter_is_not_told_of_an_unchanged_status(
     assert submitter_socket.list_events() == []
 
 
-def test_bulk_status_change_tells_a_submitter_only_their_own_id(
+def test_bulk_status_change_sends_a_submitter_only_their_own_id(
     update_suggestions, factory, box, suggestion, owner_socket, submitter_socket
 ):
     other_suggestion = factory.create_suggestion(box)

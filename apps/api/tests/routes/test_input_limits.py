@@ -62,7 +62,7 @@ def generate_unfinished_body(byte_count):
 
 
 def measure_peak_memory(socket, chunks):
-    """Send `chunks` until the server hangs up, and return the most memory allocated meanwhile."""
+    """Send `chunks` until the server closes the connection, and return the peak allocation."""
     tracemalloc.start()
     try:
         with suppress(ConnectionError):

@@ -46,7 +46,7 @@ def test_the_last_slot_of_a_quota_admits_one_of_twenty_across_boxes(client, fact
     assert get_counts(database) == {"rows": 1, "boxes": 1, "usage": 1000}
 
 
-def test_thirty_people_on_one_ip_address_are_all_accepted_and_counted(client, box, database):
+def test_thirty_clients_on_one_ip_address_are_all_accepted_and_counted(client, box, database):
     assert submit_concurrently(client, [box] * 30) == {ACCEPTED: 30}
     assert get_counts(database) == {"rows": 30, "boxes": 30, "usage": 30}
 

@@ -29,7 +29,7 @@ export function useBox(boxId: string | undefined): OwnerBox | undefined {
   return useOptimisticData((data) => data.boxes.find((box) => box.id === boxId));
 }
 
-/** Whether the plan has room for another box, counting queued creates and deletes. */
+/** Whether the plan allows another box, counting queued creates and deletes. */
 export function useCanCreateBox(): boolean {
   return useOptimisticData(
     ({ account, boxes }) => boxes.length < (account?.limits.maxBoxes ?? Infinity),

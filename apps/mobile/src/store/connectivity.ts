@@ -60,7 +60,7 @@ export function startConnectivityMonitor(): Unsubscribe {
       scheduleProbe(0);
     }
   });
-  // A failure on the previous network says nothing about the new one.
+  // A failure on the previous network does not apply to the new one.
   const unsubscribeFromNetwork = getServices().network.subscribe((isConnected) =>
     useConnectivityStore.setState({ isConnected, isServerReachable: true }),
   );

@@ -10,7 +10,7 @@ import {
 } from './inboxFilters';
 
 /** The `activitySequence` interval in which the cache holds every row of the list. */
-export interface LoadedRange {
+interface LoadedRange {
   newestSequence: number;
   oldestSequence: number;
   nextCursor: string | null;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface ToastContent {
+interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => void };
 }

@@ -111,7 +111,7 @@ async def _send_code(
         async with context.limiter.reserve_request(limit, "email_code", mail.to, requester_id):
             return await _send_within_recipient_limit(context, mail)
     except ApiError:
-        # Otherwise a retry would be taken for a replay.
+        # Otherwise a retry would be treated as a replay.
         await context.session.execute(delete(VerificationAttempt).filter_by(id=attempt_id))
         await context.session.commit()
         raise

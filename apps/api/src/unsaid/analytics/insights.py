@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from unsaid.analytics.schemas import Insight, InsightKind
 
-# A change must pass both thresholds: 1 to 2 is noise, and so is 100 to 104.
+# A change must reach both thresholds: neither 1 to 2 nor 100 to 104 is significant.
 MIN_CHANGE_COUNT = 3
 MIN_CHANGE_RATIO = 0.25
 MIN_TOP_CATEGORY_COUNT = 3

@@ -78,5 +78,5 @@ async def delete_channel(context: Context, owner: Owner, box_id: UUID, channel_i
 
 
 def _generate_channel_token() -> str:
-    # Short, to keep the QR code coarse. A token is no secret and is unique only within its box.
+    # Short, to limit QR code density. A token is not secret and is unique only within its box.
     return secrets.token_hex(4)

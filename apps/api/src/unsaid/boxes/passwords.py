@@ -7,7 +7,7 @@ from concurrent.futures import ThreadPoolExecutor
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 
-# OWASP's parameters. Two threads bound the memory when a whole hall enters a password at once.
+# OWASP's parameters. Two threads bound memory use under concurrent password checks.
 _hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
 _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
 

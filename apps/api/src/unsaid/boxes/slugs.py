@@ -1,4 +1,4 @@
-"""Slugs. Each one stays reserved forever, because posters outlive boxes."""
+"""Slugs. Each is reserved permanently, because printed links remain after a box is deleted."""
 
 import secrets
 from uuid import UUID

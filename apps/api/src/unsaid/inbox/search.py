@@ -27,7 +27,7 @@ class SearchResult:
 async def search_bodies(
     context: Context, condition: Condition, terms: list[str], limit: int
 ) -> SearchResult:
-    """Scan newest first, until `limit` bodies match or the request's batches are used up."""
+    """Scan newest first, until `limit` bodies match or `MAX_BATCHES_PER_REQUEST` is reached."""
     query = (
         select(
             # The ids stay bytes, because creating and hashing a UUID costs as much as decrypting.

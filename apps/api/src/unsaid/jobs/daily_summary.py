@@ -1,4 +1,4 @@
-"""The morning email that counts what is new in an owner's inbox. It holds no suggestion text."""
+"""The daily email that counts what is new in an owner's inbox. It holds no suggestion text."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta

@@ -86,7 +86,7 @@ async def _render_next_step(
 
 
 def _parse_channel_token(text: str | None) -> str | None:
-    """Return None for a malformed token, because a damaged link must still open its box."""
+    """Return None for a malformed token, because a truncated link must still open its box."""
     try:
         return BoxOpen(channel_token=text).channel_token
     except ValidationError:

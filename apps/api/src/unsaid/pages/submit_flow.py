@@ -131,7 +131,7 @@ async def _run_action(
 
 
 async def _get_first_step(context: Context, box: PublicBox, client: ClientIdentity) -> SubmitStep:
-    # A first visit has no cookie yet, and must not get the lock of cookieless clients nearby.
+    # A first visit has no cookie, and must not get the cookieless clients' lock of its IP address.
     if box.has_password and client.connection_id:
         published = await get_active_box(context, box.slug)
         await check_password_lock(context, published.box, client)

@@ -11,7 +11,7 @@ from unsaid.core.errors import ApiError, ErrorCode
 from unsaid.submissions import schemas
 from unsaid.submissions.models import Message, MessageAuthor, Suggestion
 
-# Per author, so that neither side can use up the other's messages.
+# Per author, so that neither author can exhaust the other's limit.
 MAX_MESSAGES_PER_AUTHOR = 100
 
 

@@ -122,7 +122,7 @@ def _check_optional_fields(box: Box, content: SuggestionCreate) -> None:
 
 async def _check_rate_limits(context: Context, box: Box, client: ClientIdentity) -> None:
     limits = context.settings.rate_limits
-    # The connection comes first, so that its refused requests cost its IP address nothing.
+    # The connection is first, so that its refused requests do not count for its IP address.
     await context.limiter.count_request(
         limits.submissions_per_connection, "submit", box.id, client.connection_key
     )
