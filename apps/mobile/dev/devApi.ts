@@ -5,7 +5,7 @@ import type { AppleCredential } from '../src/services';
 import { useSessionStore } from '../src/store/session';
 import { devConfig } from './config';
 
-export interface Fixtures {
+interface Fixtures {
   logins: { label: string; description: string; email: string }[];
   boxes: {
     question: string;
