@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import { Card } from './Card';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
+
+const MIN_CARD_WIDTH = 130;
 
 interface StatCardProps {
   label: string;
@@ -11,10 +14,11 @@ interface StatCardProps {
   caption?: string;
 }
 
-/** Shares the width of a `Row` equally with its siblings. */
+/** Shares the width of a wrapping `Row` equally, or takes its own line at a large text size. */
 export function StatCard({ label, value, caption }: StatCardProps): ReactElement {
+  const flexBasis = MIN_CARD_WIDTH * useFontScale();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { flexBasis }]}>
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
@@ -31,5 +35,5 @@ export function StatCard({ label, value, caption }: StatCardProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, alignSelf: 'stretch', gap: spacing.xs, paddingRight: spacing.sm },
+  card: { flexGrow: 1, alignSelf: 'stretch', gap: spacing.xs, paddingRight: spacing.sm },
 });

@@ -35,7 +35,7 @@ export function Dashboard({ analytics, query }: DashboardProps): ReactElement {
   const hasSuggestions = counts.total > 0;
   return (
     <>
-      <Row gap="md">
+      <Row gap="md" wrap>
         <StatCard {...getTotalStatistic(counts)} />
         <StatCard
           {...(advanced ? getResponseRateStatistic(counts, advanced) : getUnreadStatistic(counts))}

@@ -11,6 +11,9 @@ export const BOX_STATE_LABELS: Record<EffectiveState, StatusLabelProps> = {
   over_quota: { label: 'Limit reached', color: 'danger' },
 };
 
+/** The label of a box that was published offline and has not reached the server. */
+export const UNSENT_BOX_LABEL: StatusLabelProps = { label: 'Waiting to send', color: 'warning' };
+
 const STATE_ORDER: EffectiveState[] = [
   'active',
   'over_quota',

@@ -3,13 +3,15 @@ import { subYears } from 'date-fns/subYears';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
 
-import { Column, Row, SelectField } from '../../components';
+import { Column, Row, SelectField, useFontScale } from '../../components';
 import { formatDate, formatIsoDate } from '../../format/dates';
 import { getServices } from '../../services';
 import type { DateRange } from '../../store/periods';
 
 /** The server rejects a longer range. */
 const MAX_RANGE_YEARS = 10;
+
+const MIN_FIELD_WIDTH = 130;
 
 interface DateRangeFieldsProps {
   range: DateRange;
@@ -22,7 +24,7 @@ export function DateRangeFields({
   onChange,
 }: DateRangeFieldsProps): ReactElement {
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       <DateField
         label="From"
         date={startDate}
@@ -49,8 +51,9 @@ function DateField({ label, date, onChange }: DateFieldProps): ReactElement {
   const { DatePicker } = getServices();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [today] = useState(() => new Date());
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
-    <Column fill>
+    <Column style={{ flexGrow: 1, flexBasis }}>
       <SelectField
         label={label}
         value={formatDate(date)}

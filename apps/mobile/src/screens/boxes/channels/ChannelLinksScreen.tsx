@@ -63,7 +63,7 @@ export function ChannelLinksScreen({
           </Footer>
         }
       >
-        <Row gap="md" style={styles.section}>
+        <Row gap="md" wrap style={styles.section}>
           <StatCard label="Opens" value={formatNumber(countOpens(channels))} />
           <StatCard label="Suggestions" value={formatNumber(box.submissionCount)} />
         </Row>

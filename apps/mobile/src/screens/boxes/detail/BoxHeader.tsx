@@ -11,7 +11,7 @@ import type { OwnerBox } from '../../../store/boxes';
 import { createStyles, opacities, spacing } from '../../../theme';
 import { reportShareFailure } from '../../common/reportShareFailure';
 import { useAsyncAction } from '../../common/useAsyncAction';
-import { BOX_STATE_LABELS } from '../boxStates';
+import { BOX_STATE_LABELS, UNSENT_BOX_LABEL } from '../boxStates';
 import { BoxLink } from '../sharing/BoxLink';
 import { hasLink, type LinkedBox } from '../sharing/boxLinks';
 import { BoxQrCode } from '../sharing/BoxQrCode';
@@ -53,8 +53,7 @@ function HeaderContent({ box, onShare }: BoxHeaderProps): ReactElement {
   if (!hasLink(box)) {
     return (
       <LinkPlaceholder
-        label="Waiting to send"
-        color="warning"
+        {...UNSENT_BOX_LABEL}
         message="Saved on this phone. Its link and QR code come when you reconnect."
       />
     );

@@ -9,7 +9,7 @@ import { Badge, Card, Icon, Row, StatusLabel, Text } from '../../../components';
 import { formatDate } from '../../../format/dates';
 import { formatCappedCount, formatNumber } from '../../../format/numbers';
 import type { OwnerBox } from '../../../store/boxes';
-import { BOX_STATE_LABELS } from '../boxStates';
+import { BOX_STATE_LABELS, UNSENT_BOX_LABEL } from '../boxStates';
 
 function describeActivity(box: OwnerBox): string {
   if (box.status === 'draft') return 'Not published yet';
@@ -18,11 +18,12 @@ function describeActivity(box: OwnerBox): string {
 }
 
 export function BoxCard({ box, onPress }: { box: OwnerBox; onPress: () => void }): ReactElement {
+  const isUnsent = box.url === null && box.status !== 'draft';
   const expiryPrefix = box.effectiveState === 'expired' ? 'Closed' : 'Until';
   return (
     <Card onPress={onPress}>
       <Row gap="sm" justify="space-between">
-        <StatusLabel {...BOX_STATE_LABELS[box.effectiveState]} />
+        <StatusLabel {...(isUnsent ? UNSENT_BOX_LABEL : BOX_STATE_LABELS[box.effectiveState])} />
         {box.unreadCount > 0 && <Badge label={`${formatCappedCount(box.unreadCount)} new`} />}
       </Row>
       <Text variant="title" numberOfLines={4}>
