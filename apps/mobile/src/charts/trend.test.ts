@@ -37,3 +37,11 @@ test('a touch beyond the plot selects the last point', () => {
 test('a trend of zeros has no peak', () => {
   expect(findPeakPoint(buildTrend(0, 0))).toBeUndefined();
 });
+
+test('the dates of a year-long trend are labeled with their year', () => {
+  const trend = ['2020-01-06', '2021-01-04'].map((date) => ({ date, count: 1 }));
+
+  const { labels } = computeTrendLayout(trend, 300, 150);
+
+  expect(labels.slice(3).map(({ text }) => text)).toEqual(['Jan 2020', 'Jan 2021']);
+});

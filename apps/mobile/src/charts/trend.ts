@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -8,6 +9,7 @@ import { formatNumber, formatQuantity } from '../format/numbers';
 const MARGIN = { top: 10, right: 6, bottom: 26 };
 const AXIS_CHARACTER_WIDTH = 7;
 const AXIS_GAP = 10;
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 interface PlottedPoint extends TrendPoint {
   x: number;
@@ -31,6 +33,13 @@ function getAxisMaximum(maxCount: number): number {
   return 2 * step * Math.ceil(half / step);
 }
 
+function getDateFormat([firstPoint, ...laterPoints]: TrendPoint[]): string {
+  const lastPoint = laterPoints.pop();
+  const dayCount =
+    firstPoint && lastPoint ? differenceInCalendarDays(lastPoint.date, firstPoint.date) : 0;
+  return dayCount > MAX_DAYS_WITHOUT_YEAR ? 'MMM yyyy' : 'd MMM';
+}
+
 function listDateLabels(points: PlottedPoint[], y: number): TrendLayout['labels'] {
   const lastIndex = points.length - 1;
   const anchorsByIndex = new Map<number, 'start' | 'middle' | 'end'>([
@@ -39,7 +48,7 @@ function listDateLabels(points: PlottedPoint[], y: number): TrendLayout['labels'
   if (lastIndex > 0) anchorsByIndex.set(0, 'start').set(lastIndex, 'end');
   return points.flatMap(({ date, x }, index) => {
     const anchor = anchorsByIndex.get(index);
-    return anchor ? { text: format(parseISO(date), 'd MMM'), x, y, anchor } : [];
+    return anchor ? { text: format(parseISO(date), getDateFormat(points)), x, y, anchor } : [];
   });
 }
 
