@@ -18,7 +18,7 @@ async def add_keys(store, indexes):
 
 
 async def count_calls_for_new_keys(stored_key_count):
-    store = MemoryRateLimitStore(max_keys=stored_key_count)
+    store = MemoryRateLimitStore()
     await add_keys(store, range(stored_key_count))
     with cProfile.Profile() as profile:
         await add_keys(store, range(stored_key_count, stored_key_count + 1000))
@@ -62,4 +62,4 @@ async def test_many_new_keys_do_not_evict_an_active_one():
 
 
 async def test_request_does_the_same_work_after_100_000_keys_as_after_100():
-    assert await count_calls_for_new_keys(100_000) <= 1.5 * await count_calls_for_new_keys(100)
+    assert await count_calls_for_new_keys(100_000) <= 1.1 * await count_calls_for_new_keys(100)

@@ -8,7 +8,6 @@ from contextlib import AbstractAsyncContextManager, asynccontextmanager, context
 from dataclasses import dataclass
 from typing import Any, Protocol
 
-from cachetools import TLRUCache
 from limits import RateLimitItemPerSecond
 from limits.aio.storage import RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter
@@ -17,6 +16,7 @@ from redis.asyncio import BlockingConnectionPool
 
 from unsaid.core.config import RateLimit
 from unsaid.core.errors import ApiError, ErrorCode
+from unsaid.core.expiring_cache import ExpiringCache
 from unsaid.core.periodic import run_periodically
 
 logger = logging.getLogger(__name__)
@@ -52,44 +52,39 @@ class _Counter:
     expires_at: float
 
 
-def _get_expiry(key: str, entry: _Window | _Counter, now: float) -> float:
-    return entry.expires_at
-
-
 class MemoryRateLimitStore:
-    """Beyond `max_keys`, evicts the least recently used key."""
-
     def __init__(self, max_keys: int = MAX_MEMORY_KEYS) -> None:
-        self._windows = TLRUCache[str, _Window](max_keys, _get_expiry, time.time)
-        self._counters = TLRUCache[str, _Counter](max_keys, _get_expiry, time.time)
+        self._windows = ExpiringCache[_Window](max_keys)
+        self._counters = ExpiringCache[_Counter](max_keys)
 
     def run(self) -> AbstractAsyncContextManager[None]:
-        # The caches expire keys only on a write, so an idle worker would keep them.
+        # An expired entry still holds request times until it is deleted.
         return run_periodically(self._delete_expired_keys, EXPIRY_INTERVAL_SECONDS)
 
     async def acquire_slot(self, key: str, limit: RateLimit) -> float | None:
         now = time.time()
-        window = self._windows.get(key)
+        window = self._windows.get_entry(key)
         timestamps = window.timestamps if window else []
         del timestamps[: bisect.bisect(timestamps, now - limit.window_seconds)]
         if len(timestamps) >= limit.count:
             return timestamps[0] + limit.window_seconds - now
         timestamps.append(now)
-        self._windows[key] = _Window(timestamps, now + limit.window_seconds)
+        self._windows.set_entry(key, _Window(timestamps, now + limit.window_seconds))
         return None
 
     async def increment(self, key: str, amount: int, ttl_seconds: int) -> int:
-        counter = self._counters.setdefault(key, _Counter(0, time.time() + ttl_seconds))
+        counter = self._counters.get_entry(key) or _Counter(0, time.time() + ttl_seconds)
         counter.value += amount
+        self._counters.set_entry(key, counter)
         return counter.value
 
     async def get_ttl(self, key: str) -> float:
-        counter = self._counters.get(key)
+        counter = self._counters.get_entry(key)
         return counter.expires_at - time.time() if counter else 0
 
     async def _delete_expired_keys(self) -> None:
-        self._windows.expire()
-        self._counters.expire()
+        self._windows.delete_expired_entries()
+        self._counters.delete_expired_entries()
 
 
 class RedisRateLimitStore:
